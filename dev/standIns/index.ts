@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import formBody from '@fastify/formbody';
+import Fastify, { type FastifyPluginAsync } from 'fastify';
+import { createBankIdClient } from '../../server/src/auth/bankIdClient';
+import { createSmtpMailer } from '../../server/src/mail/mailer';
+import { createGatewayClient } from '../../server/src/payments/gatewayClient';
+import { BANKID_API_PATH, bankIdApi } from './bankId/api';
+import { createBankIdStandIn } from './bankId/orders';
+import { BANKID_APP_PATH, bankIdPages } from './bankId/pages';
+import { GATEWAY_API_PATH, gatewayApi } from './gateway/api';
+import { booksPage } from './gateway/booksPage';
+import { createGatewayStandIn } from './gateway/checkouts';
+import { PAYMENT_PAGE_PATH, paymentPage } from './gateway/paymentPage';
+import { startMailbox } from './mailbox/mailbox';
+import { mailboxPages } from './mailbox/pages';
+
+interface StandInOptions {
+  clock: { now(): Date };
+  host?: string;
+  /** 0 takes a free one. */
+  port?: number;
+  /** The host that links to the pages name, if it is not the one listened on. */
+  publicHost?: string;
+  frontPage?: FastifyPluginAsync;
+}
+
+export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
+
+/** Starts local stand-ins for BankID, the payment gateway and the mail server. */
+export async function startStandIns(options: StandInOptions) {
+  const { clock, host = '127.0.0.1', port = 0, publicHost = host, frontPage } = options;
+  const server = Fastify({ forceCloseConnections: true });
+  const urlOf = (path: string) => `http://${publicHost}:${new URL(server.listeningOrigin).port}${path}`;
+  const apiKey = randomUUID();
+
+  const bankId = createBankIdStandIn(clock);
+  const gateway = createGatewayStandIn((reference) => urlOf(`${PAYMENT_PAGE_PATH}/${reference}`));
+  const mailbox = await startMailbox(clock);
+
+  server
+    .addHook('onClose', mailbox.close)
+    .register(formBody)
+    .register(bankIdApi, { bankId })
+    .register(bankIdPages, { bankId })
+    .register(gatewayApi, { gateway, apiKey })
+    .register(paymentPage, { gateway })
+    .register(booksPage, { gateway })
+    .register(mailboxPages, { mailbox });
+  if (frontPage) server.register(frontPage);
+  await server.listen({ host, port });
+
+  const settings = {
+    bankId: { apiUrl: urlOf(BANKID_API_PATH), appUrl: urlOf(BANKID_APP_PATH) },
+    gateway: { url: urlOf(GATEWAY_API_PATH), apiKey },
+    smtp: { url: mailbox.url, from: 'Hemstund <kliniken@hemstund.example>', requireTls: false },
+  };
+
+  return {
+    url: urlOf(''),
+    /** Plain data, from which another process can build the same clients. */
+    settings,
+    clients: {
+      eid: createBankIdClient(settings.bankId),
+      gateway: createGatewayClient(settings.gateway),
+      mailer: createSmtpMailer(settings.smtp),
+    },
+    bankId,
+    gateway,
+    mailbox,
+    close: () => server.close(),
+  };
+}

@@ -1,0 +1,1 @@
+export { mediaDevices, MediaStream, type MediaStreamTrack, RTCPeerConnection } from 'react-native-webrtc';

@@ -1,0 +1,70 @@
+import type { ClinicDay } from '@hemstund/contract';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { cx, radius, size, space, themedStyles } from '../../theme';
+import { formatDayParts, formatLongDay } from '../../utils/format';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  days: ClinicDay[];
+  value: ClinicDay;
+  onChange: (day: ClinicDay) => void;
+}
+
+export function DayStrip({ days, value, onChange }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    strip.current?.scrollTo({ x: Math.max(0, layout.x - 2 * layout.width), animated: false });
+
+  return (
+    <View role="radiogroup" aria-label={t('common.day')} style={styles.bleed}>
+      <ScrollView ref={strip} horizontal contentContainerStyle={styles.strip}>
+        {days.map((day) => {
+          const chosen = day === value;
+          const { weekday, dayOfMonth } = formatDayParts(day);
+          return (
+            <Touchable
+              key={day}
+              role="radio"
+              aria-checked={chosen}
+              aria-label={formatLongDay(day)}
+              onPress={() => onChange(day)}
+              onLayout={chosen ? bringIntoView : undefined}
+              style={cx(styles, 'tile', { chosen })}
+            >
+              <Text variant="secondary" style={chosen && styles.chosenText}>
+                {weekday}
+              </Text>
+              <Text variant="heading" style={chosen && styles.chosenText}>
+                {dayOfMonth}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // The strip runs to the screen's edges, where a cut tile shows that there are more.
+  bleed: { marginHorizontal: -space.lg },
+  strip: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  tile: {
+    minWidth: size.dayTileWidth,
+    minHeight: size.dayTileHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.tile,
+    borderWidth: size.rule,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
+  chosenText: { color: colors.onPrimary },
+}));

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { cx, size, space, themedStyles, type IconName } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Detail {
+  label: string;
+  /** A row without a value is left out. */
+  value: string | null | undefined | false;
+  icon?: IconName;
+}
+
+/** Ruled label and value rows, for the inside of a card. A long value takes a line of its own. */
+export function DetailRows({ rows }: { rows: Detail[] }) {
+  const styles = useStyles();
+  return (
+    <View>
+      {rows
+        .filter((row) => row.value)
+        .map(({ label, value, icon }, index) => (
+          <View key={label} style={cx(styles, 'row', { ruled: index > 0 })}>
+            <View style={styles.label}>
+              {icon && <Icon name={icon} tone="primary" size={size.iconSmall} />}
+              <Text variant="secondary">{label}</Text>
+            </View>
+            <Text variant="label">{value}</Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
+  ruled: {
+    marginTop: space.md,
+    paddingTop: space.md,
+    borderTopWidth: size.rule,
+    borderTopColor: colors.rule,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+}));

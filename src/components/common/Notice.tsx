@@ -1,0 +1,71 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useColors, type IconName, type Tone } from '../../theme';
+import { errorText } from '../../utils/errorText';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+const KINDS = {
+  info: { tone: 'primary', icon: 'info' },
+  good: { tone: 'good', icon: 'check-circle' },
+  warning: { tone: 'warning', icon: 'alert-triangle' },
+  error: { tone: 'error', icon: 'alert-circle' },
+} satisfies Record<string, { tone: Tone; icon: IconName }>;
+
+interface Props extends PropsWithChildren {
+  text: string;
+  title?: string;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  /** For a text that always stands there, and so is no news to announce. */
+  quiet?: boolean;
+}
+
+export function Notice({ text, title, kind = 'info', icon = KINDS[kind].icon, quiet, children }: Props) {
+  const { tone } = KINDS[kind];
+  const { tones } = useColors();
+  const live = { role: kind === 'error' ? 'alert' : 'status', 'aria-live': 'polite' } as const;
+  useAnnouncement(quiet ? null : [title, text].filter(Boolean).join('. '));
+
+  return (
+    <View style={[styles.notice, { backgroundColor: tones[tone].tint }]}>
+      <View style={styles.row} {...(!quiet && live)}>
+        <Icon name={icon} tone={tone} />
+        <View style={styles.words}>
+          {title ? (
+            <Text variant="label" tone={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" tone={tone}>
+            {text}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Says what went wrong and what to do. Draws nothing while there is no error. */
+export function ErrorNotice({ error }: { error: unknown }) {
+  return error ? <Notice kind="error" text={errorText(error)} /> : null;
+}
+
+export function EmergencyNotice() {
+  const { t } = useTranslation();
+  return <Notice quiet icon="phone" text={t('common.emergency')} />;
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.tile,
+  },
+  row: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1 },
+});

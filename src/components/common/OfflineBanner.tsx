@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../../store/connection';
+import { space } from '../../theme';
+import { formatDayAndTime } from '../../utils/format';
+import { Notice } from './Notice';
+
+export function OfflineBanner({ updatedAt }: { updatedAt?: number }) {
+  const { t } = useTranslation();
+  const status = useConnection((connection) => connection.status);
+  if (status === 'online') return null;
+
+  const why = t(`common.offline.${status}`);
+  const words = updatedAt
+    ? { title: why, text: t('common.offline.updated', { when: formatDayAndTime(updatedAt) }) }
+    : { text: why };
+  return (
+    <View style={styles.banner}>
+      <Notice kind="warning" icon="wifi-off" {...words} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: space.lg, paddingTop: space.md } });

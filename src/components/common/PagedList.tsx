@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { ErrorState, LoadingState, QueryView } from './States';
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  header?: ReactElement;
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+/** A list that fetches its next page near the end. It is the body of a `<Screen scroll={false}>`. */
+export function PagedList<Item extends { id: string }>({ query, renderItem, empty, header }: Props<Item>) {
+  const fetchMore = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  };
+
+  return (
+    <FlashList
+      data={query.data?.pages.flatMap((page) => page.items) ?? []}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      onEndReached={fetchMore}
+      // Otherwise an item that arrives at the top stays out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && <LoadingState />}
+          {query.isFetchNextPageError && <ErrorState error={query.error} onRetry={fetchMore} />}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.lg },
+  header: { gap: space.lg, paddingBottom: space.lg },
+  gap: { height: space.md },
+});

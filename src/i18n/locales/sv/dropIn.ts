@@ -1,0 +1,3 @@
+import type { dropIn as english } from '../en/dropIn';
+
+export const dropIn: typeof english = {};

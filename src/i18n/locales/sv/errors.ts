@@ -1,0 +1,50 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  unreachable: 'Vi når inte Hemstund. Kontrollera anslutningen och försök igen.',
+  invalid_input: 'Något du har fyllt i går inte att använda. Kontrollera och försök igen.',
+  too_large: 'Det är för mycket att skicka på en gång. Korta ner det och försök igen.',
+  too_many_requests: 'Det blev för många försök. Vänta en stund och försök igen.',
+  not_found: 'Vi hittar inte det här bland det du har tillgång till. Gå tillbaka och välj igen.',
+  forbidden: 'Ditt konto kan inte göra det här. Kontakta kliniken om det borde gå.',
+  server_fault: 'Något gick fel hos oss. Försök igen.',
+  not_ready: 'Hemstund är upptaget just nu. Försök igen om en stund.',
+  not_signed_in: 'Du har loggats ut. Logga in igen för att fortsätta.',
+  session_expired: 'Du loggades ut efter 30 minuters inaktivitet. Logga in igen för att fortsätta.',
+  profile_missing: 'Patientens profil saknar e-postadress. Den måste sparas innan ett besök kan bokas.',
+  slot_taken: 'Tiden blev precis bokad. Välj en annan.',
+  visit_overlaps: 'Tiden krockar med ett besök som redan är bokat. Välj en annan.',
+  agreement_invalid: 'Avtalskoden är inte giltig. Kontrollera den eller betala med kort.',
+  hold_expired: 'Tiden för att betala har gått ut. Boka på nytt.',
+  nothing_to_pay: 'Det finns inget kvar att betala för besöket.',
+  payment_unavailable: 'Kortbetalningen svarar inte just nu. Försök igen om en stund.',
+  visit_changed: 'Besöket har precis ändrats. Se efter vad som gäller nu.',
+  late_fee_applies:
+    'Den fria avbokningen har precis gått ut, så avgiften tas ut. Bekräfta igen för att ändå avboka.',
+  too_early_to_join: 'Mötet öppnar 10 minuter före start. Kom tillbaka då.',
+  not_a_no_show:
+    'Patienten har anslutit, eller så har det inte gått 15 minuter än. Kontrollera besöket igen.',
+  specialist_busy: 'Avsluta det pågående besöket först.',
+  drop_in_closed:
+    'Drop-in har precis stängt för den specialiteten. Boka en tid i stället eller försök senare.',
+  already_queued: 'Du har redan ett drop-in-besök. Du hittar det under Hem.',
+  queue_empty: 'Ingen väntar just nu. Nya patienter visas här automatiskt.',
+  not_on_duty: 'Slå på drop-in först.',
+  patients_waiting:
+    'Patienter väntar fortfarande. Ta emot dem först eller bekräfta att de ska få pengarna tillbaka.',
+  slot_overlaps: 'Det krockar med tider du redan har. Välj en annan start.',
+  slot_in_past: 'Tiden har redan passerat. Välj en senare.',
+  slot_in_use: 'En patient har tagit tiden, så den går inte att ta bort. Be en koordinator avboka besöket.',
+  photo_unreadable: 'Filen är inte en bild som vi kan läsa. Välj ett annat foto.',
+  photo_too_large: 'Fotot är större än 8 MB. Välj ett mindre.',
+  field: {
+    required: 'Fyll i det här fältet.',
+    too_long: 'Det här är för långt. Korta ner det lite.',
+    reason_too_short: 'Berätta lite mer: minst 10 tecken.',
+    email_invalid: 'Ange en e-postadress, till exempel namn@example.com.',
+    phone_invalid: 'Ange ett fullständigt telefonnummer, med riktnummer.',
+    personal_number_invalid: 'Kontrollera personnumret: det har 10 eller 12 siffror.',
+    time_invalid: 'Ange ett klockslag, till exempel 09:20.',
+    range_too_short: 'Sluta minst 20 minuter efter starten.',
+  },
+};

@@ -1,0 +1,3 @@
+import type { specialist as english } from '../en/specialist';
+
+export const specialist: typeof english = {};

@@ -42,6 +42,8 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-foreground.png',
       monochromeImage: './assets/adaptive-monochrome.png',
     },
+    // Sends a call's sound to a wireless headset. The WebRTC plugin adds the rest.
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     // Libraries ask for these, but Hemstund draws over no other app and takes photos from the system's picker.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',

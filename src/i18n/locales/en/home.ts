@@ -1,1 +1,30 @@
-export const home = {};
+export const home = {
+  greeting: 'Hello, {{name}}',
+  nextVisit: 'Your next visit',
+  details: 'Details',
+  held: "We're holding your visit for {{time}} more.",
+  countdown: {
+    days_one: 'day',
+    days_other: 'days',
+    hours_one: 'hour',
+    hours_other: 'hours',
+    minutes_one: 'min',
+    minutes_other: 'min',
+    now: 'Now',
+    startsIn: 'Starts in {{amount}} {{unit}}',
+  },
+  help: 'How can we help?',
+  bookHint: 'Choose a specialist and a time',
+  dropIn: {
+    title: 'Drop-in',
+    open: 'Open',
+    closed: 'Closed',
+    wait: 'About {{minutes}} min wait',
+    nobody: 'Nobody is on duty now',
+    unknown: 'Meet without booking',
+  },
+  messages: 'Messages',
+  messagesHint: 'Write to us at any hour',
+  visitsHint: 'Times, costs and notes',
+  needsConnection: 'Needs a connection',
+};

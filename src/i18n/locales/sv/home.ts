@@ -1,3 +1,32 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  greeting: 'Hej, {{name}}',
+  nextVisit: 'Ditt nästa besök',
+  details: 'Detaljer',
+  held: 'Vi håller ditt besök i {{time}} till.',
+  countdown: {
+    days_one: 'dag',
+    days_other: 'dagar',
+    hours_one: 'timme',
+    hours_other: 'timmar',
+    minutes_one: 'min',
+    minutes_other: 'min',
+    now: 'Nu',
+    startsIn: 'Börjar om {{amount}} {{unit}}',
+  },
+  help: 'Hur kan vi hjälpa dig?',
+  bookHint: 'Välj specialist och tid',
+  dropIn: {
+    title: 'Drop-in',
+    open: 'Öppet',
+    closed: 'Stängt',
+    wait: 'Cirka {{minutes}} min väntetid',
+    nobody: 'Ingen är i tjänst nu',
+    unknown: 'Besök utan bokning',
+  },
+  messages: 'Meddelanden',
+  messagesHint: 'Skriv till oss när som helst',
+  visitsHint: 'Tider, kostnader och anteckningar',
+  needsConnection: 'Kräver anslutning',
+};

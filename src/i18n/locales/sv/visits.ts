@@ -1,3 +1,94 @@
 import type { visits as english } from '../en/visits';
 
-export const visits: typeof english = {};
+export const visits: typeof english = {
+  title: 'Mina besök',
+  which: 'Vilka besök',
+  upcoming: 'Kommande',
+  past: 'Tidigare',
+  empty: {
+    upcoming: {
+      title: 'Inga kommande besök',
+      text: 'Träffa en specialist via video, hemifrån. Du behöver ingen remiss.',
+    },
+    past: {
+      title: 'Inga tidigare besök',
+      text: 'Efter ett besök hittar du det här, med specialistens anteckning.',
+    },
+  },
+  book: 'Boka besök',
+  visit: 'Ditt besök',
+  status: {
+    pending_payment: 'Väntar på betalning',
+    scheduled: 'Bokat',
+    queued: 'I kön',
+    ready: 'Redo',
+    in_call: 'Pågår',
+    completed: 'Genomfört',
+    cancelled: 'Avbokat',
+    late_cancelled: 'Sent avbokat',
+    no_show: 'Uteblivet',
+  },
+  kind: {
+    booked_by_patient: 'Videobesök',
+    booked_by_staff: 'Videobesök',
+    drop_in: 'Drop-in-besök',
+    follow_up: 'Återbesök',
+  },
+  facts: {
+    date: 'Datum',
+    kind: 'Typ',
+    specialist: 'Specialist',
+    refund: 'Återbetalning',
+  },
+  chargeFor: {
+    visit: 'Kostnad',
+    no_show: 'Avgift för uteblivet besök',
+    late_cancel: 'Avgift för sen avbokning',
+  },
+  charge: {
+    none: 'Ingen kostnad',
+    partner: 'Faktureras {{partner}}',
+    paid: '{{price}}, betalt med kort',
+    unpaid: '{{price}}, inte betalt än',
+  },
+  refund: {
+    on_its_way: '{{price}} är på väg tillbaka',
+    done: '{{price}} har återbetalats',
+  },
+  cancelCause: {
+    hold_expired: 'Betalningen gjordes inte inom 10 minuter, så besöket avbokades.',
+    hold_released: 'Bokningen avbröts innan den var betald.',
+    patient: 'Besöket avbokades på din begäran.',
+    clinic: 'Kliniken behövde tyvärr avboka besöket.',
+    not_called: 'Specialisten ringde inte i tid. Vi beklagar det.',
+    drop_in_closed: 'Drop-in stängde tyvärr innan det blev din tur.',
+  },
+  reason: 'Anledning till besöket',
+  note: 'Specialistens anteckning',
+  recordOffline:
+    'Din anledning och specialistens anteckning sparas inte på enheten. De visas när du är online.',
+  goToMeeting: 'Gå till mötet',
+  returnToCall: 'Tillbaka till samtalet',
+  goToWaitingRoom: 'Gå till väntrummet',
+  opensLater: 'Öppnar {{minutes}} minuter före start.',
+  testDevices: 'Testa kamera och ljud',
+  finishPayment: 'Slutför betalningen',
+  payNow: 'Betala nu',
+  unpaid: '{{price}} återstår att betala för besöket.',
+  terms: {
+    free: 'Fri avbokning fram till {{deadline}}. Med 24 timmar eller mindre kvar, eller om du uteblir, tas avgiften ut.',
+    late: 'Besöket är inom 24 timmar, så den fria avbokningen har gått ut. Avgiften tas ut även om du avbokar eller uteblir.',
+    keptWaiting: 'Specialisten har inte ringt i tid, så du kan avboka utan kostnad.',
+  },
+  cancel: {
+    action: 'Avboka besöket',
+    title: 'Avboka besöket?',
+    keep: 'Behåll besöket',
+    free: 'Det kostar inget att avboka nu.',
+    refunded: 'Det kostar inget att avboka nu. {{price}} betalas tillbaka till kortet.',
+    late: 'Det är högst 24 timmar kvar till besöket, så avgiften på {{price}} tas ändå ut.',
+    confirm: 'Ja, avboka',
+    confirmLate: 'Avboka och godkänn avgiften',
+    done: 'Besöket är avbokat.',
+  },
+};

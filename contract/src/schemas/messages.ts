@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MESSAGE_MAX_CHARACTERS, MESSAGE_MAX_PHOTOS, SUBJECT_MAX_CHARACTERS } from '../limits';
 import { byId, id, instant, pageOf, pageQuery, person } from './common';
 import type { RouteTable } from './route';
-import { requiredText } from './typed';
+import { problem, requiredText, typedText } from './typed';
 
 const CORRESPONDENTS = ['patient', 'coordinator'] as const;
 
@@ -25,13 +25,21 @@ const message = z.object({
 });
 export type Message = z.input<typeof message>;
 
+/** What a person writes. A photo needs no words beside it. */
+export const messageDraft = z
+  .object({
+    body: typedText(MESSAGE_MAX_CHARACTERS),
+    /** Each photo's bytes, in base64. */
+    photos: z.array(z.string()).max(MESSAGE_MAX_PHOTOS).default([]),
+  })
+  .refine(({ body, photos }) => body !== '' || photos.length > 0, { ...problem('required'), path: ['body'] });
+export type MessageDraft = z.output<typeof messageDraft>;
+
+const subject = requiredText(SUBJECT_MAX_CHARACTERS);
+export const threadDraft = messageDraft.safeExtend({ subject });
+
 /** The app chooses the id, so a message that is sent twice arrives once. */
-const newMessage = z.object({
-  id,
-  body: requiredText(MESSAGE_MAX_CHARACTERS),
-  /** Each photo's bytes, in base64. */
-  photos: z.array(z.string()).max(MESSAGE_MAX_PHOTOS).default([]),
-});
+const newMessage = messageDraft.safeExtend({ id });
 
 export const messageRoutes = {
   'GET /threads': {
@@ -46,9 +54,9 @@ export const messageRoutes = {
     reply: z.object({ unread: z.int() }),
   },
   'POST /threads': {
-    summary: 'Start a thread with its first message',
+    summary: 'Send a message, starting its thread unless that is already done',
     access: ['patient'],
-    body: z.object({ id, subject: requiredText(SUBJECT_MAX_CHARACTERS), message: newMessage }),
+    body: z.object({ id, subject, message: newMessage }),
     reply: message,
   },
   'GET /threads/:id': { summary: 'One thread', access: CORRESPONDENTS, params: byId, reply: thread },
@@ -66,6 +74,11 @@ export const messageRoutes = {
     body: newMessage,
     reply: message,
   },
-  'POST /threads/:id/read': { summary: 'Mark a thread read', access: CORRESPONDENTS, params: byId },
+  'POST /threads/:id/read': {
+    summary: 'Mark a thread read, as far as the message that was last seen',
+    access: CORRESPONDENTS,
+    params: byId,
+    body: z.object({ lastSeenId: id }),
+  },
   'GET /photos/:id': { summary: "A message's photo, as JPEG", access: CORRESPONDENTS, params: byId },
 } as const satisfies RouteTable;

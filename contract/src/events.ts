@@ -5,8 +5,6 @@ import type { RoomEvent } from './schemas/calls';
 export type ServerEvent =
   | { type: 'welcome' }
   | { type: 'pong' }
-  /** Events may have been lost; fetch everything again. */
-  | { type: 'resync' }
   | { type: 'refused'; message: string; code: ErrorCode }
   /** The server closes the socket after this. */
   | { type: 'session.ended'; code: 'not_signed_in' | 'session_expired' }

@@ -1,4 +1,5 @@
 CREATE TYPE "public"."specialty" AS ENUM('allergology', 'cardiology', 'dermatology', 'ear_nose_throat', 'endocrinology', 'gastroenterology', 'general_medicine', 'geriatrics', 'gynaecology', 'internal_medicine', 'neurology', 'oncology', 'ophthalmology', 'orthopaedics', 'paediatrics', 'psychiatry', 'pulmonology', 'rheumatology', 'urology');--> statement-breakpoint
+CREATE TYPE "public"."queue_state" AS ENUM('waiting', 'called', 'left');--> statement-breakpoint
 CREATE TYPE "public"."email_status" AS ENUM('sent', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."email_type" AS ENUM('instructions', 'confirmation', 'reminder', 'cancellation');--> statement-breakpoint
 CREATE TYPE "public"."health_data_kind" AS ENUM('visit', 'thread', 'photo');--> statement-breakpoint
@@ -16,6 +17,17 @@ CREATE TABLE "agreements" (
 	"ends_on" date,
 	"revoked_at" timestamp (3) with time zone,
 	CONSTRAINT "agreements_code" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "queue_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"specialty" "specialty" NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"position" integer NOT NULL,
+	"state" "queue_state" DEFAULT 'waiting' NOT NULL,
+	CONSTRAINT "queue_entries_one_per_visit" UNIQUE("visit_id"),
+	CONSTRAINT "queue_entries_position" CHECK ("queue_entries"."position" >= 1)
 );
 --> statement-breakpoint
 CREATE TABLE "email_log" (
@@ -126,6 +138,7 @@ CREATE TABLE "visits" (
 	CONSTRAINT "visits_booked_has_time" CHECK ("visits"."kind" = 'drop_in' or ("visits"."specialist_id", "visits"."scheduled_at", "visits"."ends_at") is not null)
 );
 --> statement-breakpoint
+ALTER TABLE "queue_entries" ADD CONSTRAINT "queue_entries_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_log" ADD CONSTRAINT "email_log_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_emails" ADD CONSTRAINT "pending_emails_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_data_reads" ADD CONSTRAINT "health_data_reads_reader_id_users_id_fk" FOREIGN KEY ("reader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -137,6 +150,7 @@ ALTER TABLE "slots" ADD CONSTRAINT "slots_specialist_id_specialists_user_id_fk" 
 ALTER TABLE "visits" ADD CONSTRAINT "visits_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_specialist_id_specialists_user_id_fk" FOREIGN KEY ("specialist_id") REFERENCES "public"."specialists"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "queue_entries_waiting" ON "queue_entries" USING btree ("specialty","position") WHERE "queue_entries"."state" = 'waiting';--> statement-breakpoint
 CREATE INDEX "pending_emails_due" ON "pending_emails" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "health_data_reads_of_patient" ON "health_data_reads" USING btree ("patient_id","read_at");--> statement-breakpoint
 CREATE INDEX "sessions_of_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint

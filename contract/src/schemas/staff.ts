@@ -1,7 +1,11 @@
 import { z } from 'zod';
+import { SLOT_MINUTES } from '../rules/timing';
 import { SLOT_STATUSES } from '../vocabulary';
+import { endTime, minuteOfDay, startTime } from './clockTime';
 import { byId, clinicDay, id, instant, pageOf, pageQuery, person } from './common';
+import { personalNumber } from './personalNumber';
 import type { RouteTable } from './route';
+import { problem } from './typed';
 import { visitSummary } from './visits';
 
 const dayVisit = visitSummary.extend({ reason: z.string(), patientPresent: z.boolean() });
@@ -9,6 +13,17 @@ export type DayVisit = z.input<typeof dayVisit>;
 
 const ownSlot = z.object({ id, start: instant, status: z.enum(SLOT_STATUSES) });
 export type OwnSlot = z.input<typeof ownSlot>;
+
+/** Without `to` it is one slot. */
+export const newSlotsForm = z
+  .object({ from: startTime, to: endTime.optional() })
+  .refine(({ from, to }) => !to || minuteOfDay(to) - minuteOfDay(from) >= SLOT_MINUTES, {
+    ...problem('range_too_short'),
+    path: ['to'],
+    when: ({ issues }) => issues.length === 0,
+  });
+
+export const patientSearchForm = z.object({ personalNumber });
 
 const foundPatient = person.extend({
   hasProfile: z.boolean(),
@@ -27,7 +42,7 @@ export type Task = z.input<typeof task>;
 
 export const staffRoutes = {
   'GET /my-day': {
-    summary: "A specialist's visits on one day, with their reasons; today also holds any call left open",
+    summary: "A specialist's visits on one day, with their reasons; today also holds earlier unfinished ones",
     access: ['specialist'],
     query: z.object({ day: clinicDay }),
     reply: z.array(dayVisit),
@@ -41,12 +56,13 @@ export const staffRoutes = {
   'POST /availability': {
     summary: 'Add one slot, or fill a range with them',
     access: ['specialist'],
-    body: z.object({ day: clinicDay, from: z.string(), to: z.string().optional() }),
+    body: newSlotsForm.safeExtend({ day: clinicDay }),
+    /** `skipped` counts the times in the range that had passed or were already covered. */
     reply: z.object({ added: z.int(), skipped: z.int() }),
   },
   'DELETE /availability/:id': { summary: 'Remove a free slot', access: ['specialist'], params: byId },
   'GET /schedule': {
-    summary: "The whole clinic's visits on one day",
+    summary: "The whole clinic's visits on one day; today also holds earlier unfinished ones",
     access: ['coordinator'],
     query: pageQuery.extend({ day: clinicDay }),
     reply: pageOf(visitSummary),
@@ -54,7 +70,7 @@ export const staffRoutes = {
   'POST /patients/search': {
     summary: 'Find a patient by personal number, which a POST keeps out of URLs',
     access: ['coordinator'],
-    body: z.object({ personalNumber: z.string().max(40) }),
+    body: patientSearchForm,
     reply: z.object({ patient: foundPatient.nullable() }),
   },
   'GET /tasks': {
@@ -62,6 +78,12 @@ export const staffRoutes = {
     access: ['coordinator'],
     query: pageQuery,
     reply: pageOf(task),
+  },
+  'GET /tasks/:id': {
+    summary: 'One task, with the patient to book for',
+    access: ['coordinator'],
+    params: byId,
+    reply: task.extend({ patient: foundPatient, done: z.boolean() }),
   },
   'POST /tasks/:id/done': { summary: 'Close a task', access: ['coordinator'], params: byId },
 } as const satisfies RouteTable;

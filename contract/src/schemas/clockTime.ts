@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { problem } from './typed';
+
+const HOUR_AND_MINUTE = /^([01]?\d|2[0-3])(?:[:., ]?([0-5]\d))?$/;
+const END_OF_DAY = /^24([:., ]?00)?$/;
+
+function toClockTime(text: string): string | null {
+  const [, hour, minute = '00'] = HOUR_AND_MINUTE.exec(text) ?? [];
+  return hour ? `${hour.padStart(2, '0')}:${minute}` : null;
+}
+
+const validTime = z.string(problem('time_invalid'));
+
+/** `9`, `9.00`, `0900` and the like, turned into `09:00`. */
+export const startTime = z.string().trim().min(1, problem('required')).transform(toClockTime).pipe(validTime);
+
+/** The same, but midnight is the end of the day: `24:00`. */
+export const endTime = z
+  .string()
+  .overwrite((text) => text.trim().replace(END_OF_DAY, '0'))
+  .pipe(startTime)
+  .transform((time) => (time === '00:00' ? '24:00' : time));
+
+export function minuteOfDay(clockTime: string): number {
+  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
+}

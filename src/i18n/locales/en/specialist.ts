@@ -1,1 +1,40 @@
-export const specialist = {};
+export const specialist = {
+  day: {
+    title: 'My day',
+    visits: 'Visits',
+    emptyTitle: 'No visits this day',
+    emptyText: 'Patients book the times that you add under Availability.',
+    back: 'Back to My day',
+  },
+  presence: {
+    present: 'Here now',
+    away: 'Ready, but away',
+    missed: "Didn't answer",
+    notReady: 'Not here yet',
+  },
+  prepare: 'Prepare',
+  callPatient: 'Call patient',
+  callAgain: 'Call again',
+  awaitsReady: 'You can call once the patient has tapped "I\'m ready".',
+  noAnswer: 'The patient is told that you called. You can try again now or later.',
+  reason: 'Reason',
+  noReason: 'No reason was given.',
+  personalNumber: 'Personal ID number',
+  readNote: 'Read the note',
+  queue: {
+    title: 'Drop-in queue',
+    takeNext: 'Take next',
+    offDuty: 'You are not on drop-in duty. Turn it on under Availability.',
+  },
+  close: {
+    action: 'Close visit',
+    note: 'Note',
+    noteHint: 'The patient can read the note. Your draft is kept on this device until you close the visit.',
+    followUp: 'Follow-up needed',
+    followUpHint: 'A coordinator gets a task to book it.',
+    confirm: 'Save and close visit',
+    done: 'The visit is closed.',
+    doneWithFollowUp: 'The visit is closed. A coordinator will book the follow-up.',
+    notUnderWay: 'Only a visit whose call was answered can be closed.',
+  },
+};

@@ -1,3 +1,42 @@
 import type { specialist as english } from '../en/specialist';
 
-export const specialist: typeof english = {};
+export const specialist: typeof english = {
+  day: {
+    title: 'Min dag',
+    visits: 'Besök',
+    emptyTitle: 'Inga besök den här dagen',
+    emptyText: 'Patienter bokar de tider som du lägger till under Tillgänglighet.',
+    back: 'Tillbaka till Min dag',
+  },
+  presence: {
+    present: 'Här nu',
+    away: 'Redo, men inte här',
+    missed: 'Svarade inte',
+    notReady: 'Inte här än',
+  },
+  prepare: 'Förbered',
+  callPatient: 'Ring patienten',
+  callAgain: 'Ring igen',
+  awaitsReady: 'Du kan ringa när patienten har tryckt på ”Jag är redo”.',
+  noAnswer: 'Patienten får veta att du ringde. Du kan försöka igen nu eller senare.',
+  reason: 'Anledning',
+  noReason: 'Ingen anledning har angetts.',
+  personalNumber: 'Personnummer',
+  readNote: 'Läs anteckningen',
+  queue: {
+    title: 'Drop-in-kö',
+    takeNext: 'Ta nästa',
+    offDuty: 'Du har inte drop-in-pass nu. Slå på det under Tillgänglighet.',
+  },
+  close: {
+    action: 'Avsluta besöket',
+    note: 'Anteckning',
+    noteHint: 'Patienten kan läsa anteckningen. Utkastet sparas på enheten tills du avslutar besöket.',
+    followUp: 'Återbesök behövs',
+    followUpHint: 'En koordinator får i uppgift att boka det.',
+    confirm: 'Spara och avsluta besöket',
+    done: 'Besöket är avslutat.',
+    doneWithFollowUp: 'Besöket är avslutat. En koordinator bokar återbesöket.',
+    notUnderWay: 'Bara ett besök där samtalet har besvarats kan avslutas.',
+  },
+};

@@ -47,6 +47,33 @@ CREATE TABLE "pending_emails" (
 	CONSTRAINT "pending_emails_once" UNIQUE("visit_id","type")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_body_length" CHECK (char_length("messages"."body") <= 2000)
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"message_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "photos_of_message" UNIQUE("message_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"unread_patient" integer DEFAULT 0 NOT NULL,
+	"unread_staff" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "threads_subject_length" CHECK (char_length("threads"."subject") <= 100)
+);
+--> statement-breakpoint
 CREATE TABLE "health_data_reads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reader_id" uuid NOT NULL,
@@ -141,6 +168,10 @@ CREATE TABLE "visits" (
 ALTER TABLE "queue_entries" ADD CONSTRAINT "queue_entries_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_log" ADD CONSTRAINT "email_log_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_emails" ADD CONSTRAINT "pending_emails_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_data_reads" ADD CONSTRAINT "health_data_reads_reader_id_users_id_fk" FOREIGN KEY ("reader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_data_reads" ADD CONSTRAINT "health_data_reads_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -152,6 +183,10 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_specialist_id_specialists_user_id_fk
 ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "queue_entries_waiting" ON "queue_entries" USING btree ("specialty","position") WHERE "queue_entries"."state" = 'waiting';--> statement-breakpoint
 CREATE INDEX "pending_emails_due" ON "pending_emails" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "messages_of_thread" ON "messages" USING btree ("thread_id","sent_at","id");--> statement-breakpoint
+CREATE INDEX "threads_of_patient" ON "threads" USING btree ("patient_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_inbox" ON "threads" USING btree ("last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_unread_by_staff" ON "threads" USING btree ("unread_staff") WHERE "threads"."unread_staff" > 0;--> statement-breakpoint
 CREATE INDEX "health_data_reads_of_patient" ON "health_data_reads" USING btree ("patient_id","read_at");--> statement-breakpoint
 CREATE INDEX "sessions_of_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_due" ON "sessions" USING btree ("expires_at");--> statement-breakpoint

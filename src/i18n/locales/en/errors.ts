@@ -32,7 +32,7 @@ export const errors = {
   slot_in_use:
     "A patient has taken that time, so it can't be removed. Ask a coordinator to cancel the visit.",
   photo_unreadable: "That file isn't a picture we can read. Choose another photo.",
-  photo_too_large: 'That photo is larger than 8 MB. Choose a smaller one.',
+  photo_too_large: 'That photo is larger than 8 MB or 50 megapixels. Choose a smaller one.',
   field: {
     required: 'Fill this in.',
     too_long: 'This is too long. Shorten it a little.',

@@ -36,7 +36,7 @@ export const errors: typeof english = {
   slot_in_past: 'Tiden har redan passerat. Välj en senare.',
   slot_in_use: 'En patient har tagit tiden, så den går inte att ta bort. Be en koordinator avboka besöket.',
   photo_unreadable: 'Filen är inte en bild som vi kan läsa. Välj ett annat foto.',
-  photo_too_large: 'Fotot är större än 8 MB. Välj ett mindre.',
+  photo_too_large: 'Fotot är större än 8 MB eller 50 megapixel. Välj ett mindre.',
   field: {
     required: 'Fyll i det här fältet.',
     too_long: 'Det här är för långt. Korta ner det lite.',

@@ -1,0 +1,38 @@
+import { PHOTO_LONGEST_SIDE_PX } from '@hemstund/contract';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+
+const JPEG_QUALITY = 0.8;
+
+export interface ChosenPhotos {
+  /** JPEG, in base64. */
+  photos: string[];
+  leftOut?: 'unreadable' | 'tooMany';
+}
+
+/** Opens the system's picker, which needs no permission. One bad file does not cost the others. */
+export async function choosePhotos(room: number): Promise<ChosenPhotos> {
+  const { assets } = await launchImageLibraryAsync({
+    allowsMultipleSelection: room > 1,
+    selectionLimit: room,
+  });
+  const chosen = assets ?? [];
+  const results = await Promise.allSettled(chosen.slice(0, room).map(toJpeg));
+  const photos = results.flatMap((result) => (result.status === 'fulfilled' && result.value) || []);
+
+  if (photos.length < results.length) return { photos, leftOut: 'unreadable' };
+  // A browser's file dialog knows no limit.
+  return { photos, leftOut: chosen.length > room ? 'tooMany' : undefined };
+}
+
+async function toJpeg({ uri, width, height }: ImagePickerAsset) {
+  const editor = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > PHOTO_LONGEST_SIDE_PX) {
+    editor.resize(width > height ? { width: PHOTO_LONGEST_SIDE_PX } : { height: PHOTO_LONGEST_SIDE_PX });
+  }
+  const image = await editor.renderAsync();
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+  return saved.base64;
+}
+
+export const photoUri = (base64: string) => `data:image/jpeg;base64,${base64}`;

@@ -1,5 +1,5 @@
 import type { ClinicDay } from '@hemstund/contract';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { cx, radius, size, space, themedStyles } from '../../theme';
@@ -11,9 +11,11 @@ interface Props {
   days: ClinicDay[];
   value: ClinicDay;
   onChange: (day: ClinicDay) => void;
+  /** Stands after the last day. */
+  children?: ReactNode;
 }
 
-export function DayStrip({ days, value, onChange }: Props) {
+export function DayStrip({ days, value, onChange, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
@@ -45,6 +47,7 @@ export function DayStrip({ days, value, onChange }: Props) {
             </Touchable>
           );
         })}
+        {children}
       </ScrollView>
     </View>
   );
@@ -53,7 +56,7 @@ export function DayStrip({ days, value, onChange }: Props) {
 const useStyles = themedStyles((colors) => ({
   // The strip runs to the screen's edges, where a cut tile shows that there are more.
   bleed: { marginHorizontal: -space.lg },
-  strip: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  strip: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   tile: {
     minWidth: size.dayTileWidth,
     minHeight: size.dayTileHeight,

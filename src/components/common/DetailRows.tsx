@@ -11,14 +11,14 @@ interface Detail {
 }
 
 /** Ruled label and value rows, for the inside of a card. A long value takes a line of its own. */
-export function DetailRows({ rows }: { rows: Detail[] }) {
+export function DetailRows({ rows, ruledAbove }: { rows: Detail[]; ruledAbove?: boolean }) {
   const styles = useStyles();
   return (
-    <View>
+    <View style={styles.rows}>
       {rows
         .filter((row) => row.value)
         .map(({ label, value, icon }, index) => (
-          <View key={label} style={cx(styles, 'row', { ruled: index > 0 })}>
+          <View key={label} style={cx(styles, 'row', { ruled: ruledAbove || index > 0 })}>
             <View style={styles.label}>
               {icon && <Icon name={icon} tone="primary" size={size.iconSmall} />}
               <Text variant="secondary">{label}</Text>
@@ -31,9 +31,9 @@ export function DetailRows({ rows }: { rows: Detail[] }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  rows: { gap: space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
   ruled: {
-    marginTop: space.md,
     paddingTop: space.md,
     borderTopWidth: size.rule,
     borderTopColor: colors.rule,

@@ -6,7 +6,8 @@ import { slots } from '../db/schema/visits';
 const TODAY = '2027-02-01';
 const TOMORROW = '2027-02-02';
 
-const add = (specialist, day, from, to?) => specialist.call('POST /availability', { body: { day, from, to } });
+const add = (specialist, day, from, to?) =>
+  specialist.call('POST /availability', { body: { day, from, to } });
 
 /** The starts of a day's slots, as UTC clock times. */
 async function startsOn(specialist, day) {
@@ -15,7 +16,11 @@ async function startsOn(specialist, day) {
 }
 
 test('one slot is added at the typed Stockholm time, and patients can see it', async ({ clinic }) => {
-  const [specialist, other, patient] = [await clinic.specialist(), await clinic.specialist(), await clinic.patient()];
+  const [specialist, other, patient] = [
+    await clinic.specialist(),
+    await clinic.specialist(),
+    await clinic.patient(),
+  ];
 
   expect(await add(specialist, TOMORROW, '9.10')).toEqual({ added: 1, skipped: 0 });
 
@@ -86,7 +91,11 @@ test('a time that overlaps, has passed or cannot be read adds nothing', async ({
 });
 
 test('a specialist removes only their own free slots', async ({ clinic }) => {
-  const [specialist, other, patient] = [await clinic.specialist(), await clinic.specialist(), await clinic.patient()];
+  const [specialist, other, patient] = [
+    await clinic.specialist(),
+    await clinic.specialist(),
+    await clinic.patient(),
+  ];
   await add(specialist, TOMORROW, '9', '10');
   const list = () => specialist.call('GET /availability', { query: { day: TOMORROW } });
   const [booked, held, free] = await list();
@@ -111,5 +120,7 @@ test('the slot of a cancelled visit can be removed, and the visit keeps its time
 
   await specialist.call('DELETE /availability/:id', { params: slot });
 
-  expect(await patient.call('GET /visits/:id', { params: visit })).toMatchObject({ scheduledAt: visit.scheduledAt });
+  expect(await patient.call('GET /visits/:id', { params: visit })).toMatchObject({
+    scheduledAt: visit.scheduledAt,
+  });
 });

@@ -1,1 +1,34 @@
-export const availability = {};
+export const availability = {
+  title: 'Availability',
+  subtitle: 'Each slot is {{minutes}} minutes.',
+  duty: {
+    on: { title: 'Drop-in duty is on', text: 'It ends if you are signed out.', action: 'Turn duty off' },
+    off: { title: 'Drop-in duty is off', text: 'Turn it on to take the queue.', action: 'Turn duty on' },
+    warning: {
+      title: 'Patients are still waiting',
+      text: 'You are the last one on duty in your specialty. If you turn duty off, those waiting are told that drop-in has closed, and are refunded.',
+      confirm: 'Turn off and refund',
+      stay: 'Stay on duty',
+    },
+  },
+  empty: 'No slots this day',
+  emptyText: 'Patients can book a slot as soon as you add it.',
+  status: { free: 'Free', held: 'Being booked', booked: 'Booked', passed: 'Passed' },
+  remove: 'Remove {{time}}',
+  removed: 'The slot at {{time}} is removed.',
+  dayPassed: 'This day has passed.',
+  add: {
+    action: 'Add slots',
+    howMany: 'How many slots',
+    one: 'One slot',
+    range: 'A range',
+    from: 'From',
+    to: 'Until',
+    timeHint: 'Swedish time, like 9 or 13:20.',
+    confirm: 'Add',
+    added_one: '{{count}} slot added.',
+    added_other: '{{count}} slots added.',
+    skipped_one: '{{count}} was left out: it had passed or overlapped another.',
+    skipped_other: '{{count}} were left out: they had passed or overlapped others.',
+  },
+};

@@ -1,3 +1,76 @@
 import type { coordinator as english } from '../en/coordinator';
 
-export const coordinator: typeof english = {};
+export const coordinator: typeof english = {
+  title: 'Översikt',
+  show: 'Vad som visas',
+  sections: { visits: 'Besök', inbox: 'Inkorg', queue: 'Kö', tasks: 'Att göra' },
+  week: { previous: 'Föregående vecka', next: 'Nästa vecka', toToday: 'Gå till i dag' },
+  schedule: { empty: 'Inga besök den här dagen', emptyText: 'Välj en annan dag, eller boka åt en patient.' },
+  queue: {
+    empty: 'Ingen väntar',
+    emptyText: 'Drop-in-patienter visas här när de ställer sig i kön.',
+    waiting: '{{specialty}}\nSedan {{time}}',
+    place: 'Nr {{position}}',
+    remove: 'Ta bort och återbetala',
+    removeTitle: 'Ta bort {{name}} ur kön?',
+    removeText: 'Besöket avbokas, och en eventuell kortbetalning återbetalas.',
+    removeConfirm: 'Ja, ta bort',
+    keep: 'Behåll i kön',
+    removed: '{{name}} står inte längre i kön.',
+  },
+  tasks: {
+    empty: 'Inget att göra just nu',
+    emptyText: 'Återbesök att boka och misslyckade återbetalningar visas här.',
+    follow_up: {
+      title: 'Återbesök behövs',
+      text: '{{specialist}} vill följa upp besöket {{day}}.',
+      close: 'Avsluta utan att boka',
+      closeText: 'Inget återbesök bokas åt {{name}}, och uppgiften försvinner från listan.',
+    },
+    refund_failed: {
+      title: 'Återbetalningen misslyckades',
+      text: '{{price}} för besöket {{day}} kunde inte föras tillbaka till kortet. Betala tillbaka på annat sätt.',
+      close: 'Markera som återbetald',
+      closeText: 'Avsluta den först när {{name}} har fått tillbaka pengarna.',
+    },
+    book: 'Boka återbesöket',
+    seeVisit: 'Visa besöket',
+    closeTitle: 'Avsluta uppgiften?',
+    closeConfirm: 'Ja, avsluta',
+  },
+  book: {
+    title: 'Boka åt patient',
+    personalNumber: 'Personnummer',
+    numberHint: '10 eller 12 siffror, med eller utan bindestreck.',
+    search: 'Sök patient',
+    notFound:
+      'Ingen patient har det numret. Kontrollera det, eller be patienten logga in i Hemstund och spara en profil.',
+    noProfile:
+      '{{name}} har inte sparat någon profil än. Be patienten logga in och ange en e-postadress, och sök sedan igen.',
+    patient: 'Patient',
+    kinds: { booked_by_staff: 'Vanligt besök', follow_up: 'Återbesök' },
+    reason: 'Orsak till besöket (valfritt)',
+    reasonHint: 'Patienten och specialisten kan läsa det här.',
+    patientPays: '{{price}}, betalas i appen',
+    confirm: 'Boka och skicka instruktioner',
+    done: 'Bokat. {{name}} får instruktionerna via e-post.',
+    otherTime: 'Välj en annan tid',
+    taskDone: 'Uppgiften är redan avslutad',
+    taskDoneText: 'En kollega kan ha bokat återbesöket.',
+  },
+  visit: {
+    title: 'Hantera besök',
+    noShow: 'Markera som uteblivet',
+    noShowFrom: 'Går att göra {{minutes}} minuter efter start.',
+    noShowJoined: 'Patienten har anslutit.',
+    noShowTitle: 'Markera besöket som uteblivet?',
+    noShowText:
+      'Besöket avslutas och {{name}} kan inte längre ansluta. Det debiteras en gång, med {{price}}.',
+    noShowConfirm: 'Ja, markera',
+    noShowDone: 'Besöket är markerat som uteblivet.',
+    cancelForPatient: 'Avboka åt patienten',
+    cancelForClinic: 'Avboka för klinikens räkning',
+    cancelHint:
+      '24-timmarsregeln gäller när patienten vill avboka. Klinikens egen avbokning är alltid kostnadsfri.',
+  },
+};

@@ -19,6 +19,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { agreements } from './agreements';
 import { instant, isAtMost, isOneOf, primaryId, specialty } from './columns';
 import { specialists, users } from './people';
 
@@ -41,6 +42,9 @@ export const slots = pgTable(
   },
   (slot) => [
     index('slots_of_specialist').on(slot.specialistId, slot.start),
+    index('slots_on_offer')
+      .on(slot.specialistId, slot.start)
+      .where(sql`${slot.status} <> 'booked'`),
     check('slots_end_after_start', sql`${slot.end} > ${slot.start}`),
     check('slots_hold_has_end', sql`(${slot.status} = 'held') = (${slot.heldUntil} is not null)`),
   ],
@@ -70,8 +74,10 @@ export const visits = pgTable(
     followUpRequested: boolean().notNull().default(false),
     roomId: uuid().notNull().defaultRandom(),
     priceSek: integer().notNull(),
+    /** The card payment that paid for the visit. */
     paymentId: uuid(),
-    agreementCode: text(),
+    /** Set when a partner is billed instead. */
+    agreementCode: text().references(() => agreements.code),
     createdAt: instant().notNull(),
     scheduledAt: instant(),
     endsAt: instant(),
@@ -94,10 +100,17 @@ export const visits = pgTable(
     uniqueIndex('visits_one_call')
       .on(visit.specialistId)
       .where(sql`${visit.status} = 'in_call'`),
+    index('visits_holds_due')
+      .on(visit.holdExpiresAt)
+      .where(sql`${visit.holdExpiresAt} is not null`),
+    index('visits_unfinished')
+      .on(visit.scheduledAt, visit.id)
+      .where(isOneOf(visit.status, UNFINISHED_STATUSES)),
     index('visits_of_slot').on(visit.slotId),
     index('visits_of_patient').on(visit.patientId),
     index('visits_of_specialist').on(visit.specialistId, visit.scheduledAt),
     index('visits_by_start').on(visit.scheduledAt, visit.id),
+    check('visits_one_payer', sql`${visit.paymentId} is null or ${visit.agreementCode} is null`),
     check('visits_reason_length', isAtMost(visit.reason, REASON_MAX_CHARACTERS)),
     check('visits_note_length', isAtMost(visit.note, NOTE_MAX_CHARACTERS)),
     check(

@@ -1,0 +1,100 @@
+import { canMove, isFinished, VISIT_PRICE_SEK, type CancelCause, type VisitStatus } from '@hemstund/contract';
+import { eq } from 'drizzle-orm';
+import { onlyRow, type Queries, type Transaction } from '../db/database';
+import { slots, visits, type SlotRow, type VisitRow } from '../db/schema/visits';
+import { joinQueue, leaveQueue } from '../dropIn/queue';
+import { Refusal } from '../http/refusal';
+import { queueBookingMail, queueCancellationMail } from '../mail/queue';
+import { settleMoney } from '../payments/settleMoney';
+import { publish, type Topic } from '../realtime/publish';
+
+export type NewVisit = Omit<typeof visits.$inferInsert, 'priceSek' | 'createdAt'>;
+type VisitChanges = Partial<Omit<VisitRow, 'id' | 'status'>>;
+
+export const isCancelled = (status: VisitStatus) => status === 'cancelled' || status === 'late_cancelled';
+
+/** Whoever changes a visit, its charge or its payments takes this lock first. */
+export async function lockVisit(tx: Transaction, id: string): Promise<VisitRow> {
+  const [visit] = await tx.select().from(visits).where(eq(visits.id, id)).for('no key update');
+  if (!visit) throw new Refusal('not_found');
+  return visit;
+}
+
+export async function createVisit(tx: Transaction, values: NewVisit, now: Date): Promise<VisitRow> {
+  const created = await tx
+    .insert(visits)
+    .values({ ...values, priceSek: VISIT_PRICE_SEK, createdAt: now })
+    .returning();
+  return applyConsequences(tx, null, onlyRow(created), now);
+}
+
+/** The one way to change a locked visit's status. All that follows from it happens in the same transaction. */
+export async function moveVisit(
+  tx: Transaction,
+  visit: VisitRow,
+  status: VisitStatus,
+  now: Date,
+  changes: VisitChanges = {},
+): Promise<VisitRow> {
+  if (!canMove(visit.status, status)) throw new Refusal('visit_changed');
+  const moved = await saveVisit(tx, visit, { holdExpiresAt: null, ringEndsAt: null, ...changes, status });
+  return applyConsequences(tx, visit.status, moved, now);
+}
+
+/** Cancels at no cost to anyone. */
+export function cancelVisit(tx: Transaction, visit: VisitRow, cancelCause: CancelCause, now: Date) {
+  return moveVisit(tx, visit, 'cancelled', now, { cancelCause });
+}
+
+export async function updateVisit(
+  tx: Transaction,
+  visit: VisitRow,
+  changes: VisitChanges,
+): Promise<VisitRow> {
+  const updated = await saveVisit(tx, visit, changes);
+  await announceVisit(tx, updated);
+  return updated;
+}
+
+export function announceVisit(db: Queries, visit: VisitRow): Promise<void> {
+  return publish(db, [...peopleOf(visit), 'role:coordinator'], { type: 'visit.changed', visitId: visit.id });
+}
+
+async function saveVisit(tx: Transaction, { id }: VisitRow, changes: Partial<VisitRow>): Promise<VisitRow> {
+  return onlyRow(await tx.update(visits).set(changes).where(eq(visits.id, id)).returning());
+}
+
+async function applyConsequences(tx: Transaction, from: VisitStatus | null, visit: VisitRow, now: Date) {
+  const { id, kind, status, slotId, holdExpiresAt } = visit;
+  if (slotId && slotStatusFor(status) !== slotStatusFor(from)) {
+    await tx
+      .update(slots)
+      .set({ status: slotStatusFor(status), heldUntil: holdExpiresAt })
+      .where(eq(slots.id, slotId));
+  }
+
+  if (status === 'scheduled') {
+    if (kind === 'drop_in') await joinQueue(tx, visit, now);
+    await queueBookingMail(tx, visit, now);
+  }
+
+  // A hold was never confirmed, queued or called, so it ends quietly.
+  if (isFinished(status) && from !== 'pending_payment') {
+    if (kind === 'drop_in') await leaveQueue(tx, visit);
+    if (isCancelled(status)) await queueCancellationMail(tx, visit, now);
+    const cause = status === 'completed' ? 'completed' : 'cancelled';
+    await publish(tx, peopleOf(visit), { type: 'call.ended', visitId: id, cause });
+  }
+
+  await announceVisit(tx, visit);
+  return settleMoney(tx, visit, now);
+}
+
+function slotStatusFor(status: VisitStatus | null): SlotRow['status'] {
+  if (!status || isCancelled(status)) return 'free';
+  return status === 'pending_payment' ? 'held' : 'booked';
+}
+
+function peopleOf({ patientId, specialistId }: VisitRow): Topic[] {
+  return specialistId ? [`user:${patientId}`, `user:${specialistId}`] : [`user:${patientId}`];
+}

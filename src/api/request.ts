@@ -31,7 +31,8 @@ interface AnyInput {
 /** Calls one route of the API. Whatever goes wrong, it rejects with an `ApiError`. */
 export function request<Key extends RouteKey>(key: Key, ...input: InputThen<Key>): Promise<Reply<Key>>;
 export function request<Key extends RouteKey>(key: Key, input: Input<Key>): Promise<Reply<Key>>;
-export function request(key: RouteKey, input: AnyInput = {}): Promise<unknown> {
+export function request(key: RouteKey, given: unknown = {}): Promise<unknown> {
+  const input = given as AnyInput;
   const [method = '', path = ''] = key.split(' ');
   return send(method, fillIn(path, input), input, async (response) =>
     response.status === 204 ? undefined : ((await response.json()) as unknown),

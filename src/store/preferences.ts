@@ -1,8 +1,7 @@
 import type { Language } from '@hemstund/contract';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { deviceStorage } from '../services/storage/deviceStorage';
 import type { Scheme } from '../theme';
+import { createSaved } from './createSaved';
 
 interface Preferences {
   /** Null follows the device. */
@@ -10,9 +9,4 @@ interface Preferences {
   theme: Scheme | 'device';
 }
 
-export const usePreferences = create(
-  persist((): Preferences => ({ language: null, theme: 'device' }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => deviceStorage),
-  }),
-);
+export const usePreferences = createSaved<Preferences>('preferences', deviceStorage, { language: null, theme: 'device' });

@@ -1,13 +1,10 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { deviceStorage } from '../services/storage/deviceStorage';
+import { createSaved } from './createSaved';
 
 const TOLERANCE_MS = 250;
 
 /** How far the server's clock is ahead of the device's. It is kept for a start without a connection. */
-export const useServerClock = create(
-  persist(() => ({ aheadMs: 0 }), { name: 'serverClock', storage: createJSONStorage(() => deviceStorage) }),
-);
+export const useServerClock = createSaved('serverClock', deviceStorage, { aheadMs: 0 });
 
 /** The server's time when `performance.now()` was zero. That stopwatch ignores changes to the device's clock. */
 let originMs: number | null = null;

@@ -1,7 +1,6 @@
 import { sessionEndsAt, type EventOf, type User } from '@hemstund/contract';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { secretStorage } from '../services/storage/secretStorage';
+import { createSaved } from './createSaved';
 import { serverNow } from './serverClock';
 
 type EndCause = EventOf<'session.ended'>['code'] | 'signed_out';
@@ -17,9 +16,7 @@ interface Session {
 
 const NO_SESSION: Session = { token: null, user: null, endsAtMs: 0, endCause: null };
 
-export const useSession = create(
-  persist(() => NO_SESSION, { name: 'session', storage: createJSONStorage(() => secretStorage) }),
-);
+export const useSession = createSaved('session', secretStorage, NO_SESSION);
 
 export function beginSession(token: string, user: User): void {
   useSession.setState({ token, user, endsAtMs: sessionEndsAt(serverNow()).getTime(), endCause: null });

@@ -1,3 +1,4 @@
+import { app } from './app';
 import { availability } from './availability';
 import { booking } from './booking';
 import { call } from './call';
@@ -13,6 +14,7 @@ import { specialist } from './specialist';
 import { visits } from './visits';
 
 export const sv = {
+  app,
   availability,
   booking,
   call,

@@ -1,0 +1,30 @@
+import { loadAsync } from 'expo-font';
+import { hide } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { watchConnection } from '../services/connection';
+import { followLanguage } from '../services/language';
+import { usePreferences } from '../store/preferences';
+import { useServerClock } from '../store/serverClock';
+import { useSession } from '../store/session';
+import { FONT_FILES } from '../theme';
+
+const SAVED_STORES = [useSession, usePreferences, useServerClock];
+
+/** True once the fonts and what the device has saved are loaded. The splash stays until then. */
+export function useStartUp(): boolean {
+  const [loaded, setLoaded] = useState(false);
+
+  useEffect(() => {
+    const stores = SAVED_STORES.map((store) => store.persist.rehydrate());
+    void Promise.allSettled([loadAsync(FONT_FILES), ...stores]).then(() => setLoaded(true));
+    return followLanguage();
+  }, []);
+
+  useEffect(() => {
+    if (!loaded) return;
+    hide();
+    return watchConnection();
+  }, [loaded]);
+
+  return loaded;
+}

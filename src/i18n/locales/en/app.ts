@@ -1,0 +1,14 @@
+export const app = {
+  tabs: {
+    Home: 'Home',
+    Visits: 'My visits',
+    Messages: 'Messages',
+    MyDay: 'My day',
+    Availability: 'Availability',
+    Dashboard: 'Dashboard',
+    Inbox: 'Inbox',
+    Book: 'Book',
+    Profile: 'Profile',
+  },
+  crash: { title: 'Something went wrong', text: 'Your visits and messages are safe.' },
+};

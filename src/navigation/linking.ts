@@ -1,0 +1,49 @@
+import { APP_SCHEME } from '@hemstund/contract';
+import type { LinkingOptions } from '@react-navigation/native';
+import type { SignedOutRoutes, StackRoutes } from './routes';
+
+const prefixes = [`${APP_SCHEME}://`];
+const notices = { Terms: 'terms', Privacy: 'privacy', Contact: 'contact' };
+
+export const signedOutLinking: LinkingOptions<SignedOutRoutes> = {
+  prefixes,
+  config: { path: 'app', initialRouteName: 'Welcome', screens: { Welcome: 'welcome', ...notices } },
+};
+
+export const signedInLinking: LinkingOptions<StackRoutes> = {
+  prefixes,
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: 'home',
+          Visits: 'visits',
+          Messages: 'messages',
+          MyDay: 'my-day',
+          Availability: 'availability',
+          Dashboard: 'dashboard',
+          Inbox: 'inbox',
+          Book: 'book-for-patient',
+          Profile: 'profile',
+        },
+      },
+      BookSpecialty: 'book',
+      BookSpecialist: 'book/specialist',
+      BookTime: 'book/time',
+      BookReason: 'book/confirm',
+      Payment: 'payment/:visitId',
+      Confirmation: 'booked/:visitId',
+      Visit: 'visit/:visitId',
+      DropIn: 'drop-in',
+      Meeting: 'meeting/:visitId',
+      VisitClose: 'close/:visitId',
+      NewThread: 'new-message',
+      Thread: 'thread/:threadId',
+      VisitAdmin: 'manage/:visitId',
+      BookForPatient: 'follow-up/:taskId/:visitId',
+      ...notices,
+    },
+  },
+};

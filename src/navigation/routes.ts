@@ -1,0 +1,57 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+// Params become part of the web address, so they hold ids and nothing about anyone's health.
+type OfVisit = { visitId: string };
+
+export type SignedOutRoutes = {
+  Welcome: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+  Contact: undefined;
+};
+
+export type TabRoutes = {
+  Home: undefined;
+  Visits: undefined;
+  Messages: undefined;
+  MyDay: undefined;
+  Availability: undefined;
+  Dashboard: undefined;
+  Inbox: undefined;
+  Book: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = Omit<SignedOutRoutes, 'Welcome'> & {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  BookSpecialty: undefined;
+  BookSpecialist: undefined;
+  BookTime: undefined;
+  BookReason: undefined;
+  Payment: OfVisit;
+  Confirmation: OfVisit;
+  Visit: OfVisit;
+  DropIn: undefined;
+  Meeting: OfVisit;
+  VisitClose: OfVisit;
+  NewThread: undefined;
+  Thread: { threadId: string };
+  VisitAdmin: OfVisit;
+  BookForPatient: { taskId: string; visitId: string };
+};
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- How React Navigation types `useNavigation`. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -18,6 +18,12 @@ import { RoleTabs } from './RoleTabs';
 import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+type StackNavigator = typeof Stack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- This is how `useNavigation` gets its types.
+  interface RootNavigator extends StackNavigator {}
+}
 
 /** A role's tabs, and the screens that open above them. */
 export function RoleStack() {

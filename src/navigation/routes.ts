@@ -48,10 +48,3 @@ export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   NativeStackScreenProps<StackRoutes>
 >;
-
-/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- How React Navigation types `useNavigation`. */
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList extends StackRoutes {}
-  }
-}

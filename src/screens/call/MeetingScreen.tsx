@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function MeetingScreen() {
+  return <Screen title="Meeting" />;
+}

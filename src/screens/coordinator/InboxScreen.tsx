@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function InboxScreen() {
+  return <Screen title="Inbox" root />;
+}

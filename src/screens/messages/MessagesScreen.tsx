@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function MessagesScreen() {
+  return <Screen title="Messages" root />;
+}

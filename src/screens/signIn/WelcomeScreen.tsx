@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function WelcomeScreen() {
+  return <Screen title="Hemstund" root />;
+}

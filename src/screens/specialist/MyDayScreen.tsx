@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function MyDayScreen() {
+  return <Screen title="My day" root />;
+}

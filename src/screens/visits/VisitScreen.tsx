@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function VisitScreen() {
+  return <Screen title="Visit" />;
+}

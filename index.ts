@@ -7,9 +7,10 @@ import { App } from './App';
 import { config } from './src/config';
 import type { Services } from './src/hooks/useServices';
 import { reportCrash, startCrashReports } from './src/services/crashReports';
+import { CLOSED_ROOM } from './src/services/mediaRoom/closedRoom';
 
 const services: Services = {
-  loadMediaRoom: async () => (await import('./src/services/mediaRoom/webRtcRoom')).createWebRtcRoom(),
+  loadMediaRoom: async () => ({ getState: () => CLOSED_ROOM, subscribe: () => () => undefined }) as never,
   reportCrash,
 };
 

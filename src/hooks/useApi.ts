@@ -14,8 +14,10 @@ import { pagedQuery, routeQuery, type PagedRoute } from '../services/queries/opt
 
 type QueryOptions<Key extends RouteKey> = Omit<UseQueryOptions<Reply<Key>>, 'queryKey' | 'queryFn'>;
 
-export interface MutationOptions<Key extends RouteKey>
-  extends Pick<UseMutationOptions<Reply<Key>, ApiError, Input<Key>>, 'onSuccess' | 'onError'> {
+export interface MutationOptions<Key extends RouteKey> extends Pick<
+  UseMutationOptions<Reply<Key>, ApiError, Input<Key>>,
+  'onSuccess' | 'onError'
+> {
   /** Routes to fetch again afterwards. Also after a failure, which often means that they were out of date. */
   stale?: readonly RouteKey[];
 }
@@ -36,7 +38,10 @@ export function usePagedQuery<Key extends PagedRoute>(
 }
 
 /** Its `mutate` takes the route's input, as `request` does. */
-export function useApiMutation<Key extends RouteKey>(key: Key, { stale = [], ...options }: MutationOptions<Key> = {}) {
+export function useApiMutation<Key extends RouteKey>(
+  key: Key,
+  { stale = [], ...options }: MutationOptions<Key> = {},
+) {
   const client = useQueryClient();
   return useMutation({
     ...options,

@@ -9,4 +9,7 @@ interface Preferences {
   theme: Scheme | 'device';
 }
 
-export const usePreferences = createSaved<Preferences>('preferences', deviceStorage, { language: null, theme: 'device' });
+export const usePreferences = createSaved<Preferences>('preferences', deviceStorage, {
+  language: null,
+  theme: 'device',
+});

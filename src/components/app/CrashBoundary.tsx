@@ -19,7 +19,12 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
   render() {
     if (!this.state.crashed) return this.props.children;
     return (
-      <EmptyState icon="alert-triangle" tone="error" title={i18n.t('app.crash.title')} text={i18n.t('app.crash.text')}>
+      <EmptyState
+        icon="alert-triangle"
+        tone="error"
+        title={i18n.t('app.crash.title')}
+        text={i18n.t('app.crash.text')}
+      >
         <Button label={i18n.t('common.retry')} onPress={() => this.setState({ crashed: false })} />
       </EmptyState>
     );

@@ -15,7 +15,8 @@ export function pagedQuery<Key extends PagedRoute>(key: Key, input: Input<Key> &
   const queryKey: readonly unknown[] = [key, input];
   return infiniteQueryOptions({
     queryKey,
-    queryFn: ({ pageParam }) => request<Key>(key, { ...input, query: { ...input.query, cursor: pageParam || undefined } }),
+    queryFn: ({ pageParam }) =>
+      request<Key>(key, { ...input, query: { ...input.query, cursor: pageParam || undefined } }),
     initialPageParam: '',
     getNextPageParam: (page) => (page as Page<unknown>).next,
   });

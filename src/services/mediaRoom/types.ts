@@ -2,6 +2,8 @@ import type { MediaStream } from './webrtc';
 
 export type VideoStream = MediaStream;
 
+export type DeviceKind = 'camera' | 'microphone';
+
 /** `busy` means that the device is there but will not start, usually because another app has it. */
 export type DeviceResult = 'checking' | 'ok' | 'denied' | 'missing' | 'busy';
 
@@ -47,6 +49,12 @@ export interface Choices {
 
 /** What the other side is told. `cameraOff` is also true when there is no working camera. */
 export type SharedChoices = Omit<Choices, 'facing'>;
+
+export interface Speaker {
+  /** Phones have none, since they play whatever sound arrives. */
+  play?(stream: MediaStream): void;
+  close(): void;
+}
 
 export interface RoomState {
   visitId: string | null;

@@ -1,6 +1,9 @@
 export const { mediaDevices } = navigator;
-export const { MediaStream, RTCPeerConnection } = globalThis;
+export const { RTCPeerConnection } = globalThis;
 
 export type MediaStream = globalThis.MediaStream;
 export type MediaStreamTrack = globalThis.MediaStreamTrack;
-export type RTCPeerConnection = globalThis.RTCPeerConnection;
+
+export function releaseStream(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop();
+}

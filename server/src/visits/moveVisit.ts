@@ -95,6 +95,6 @@ function slotStatusFor(status: VisitStatus | null): SlotRow['status'] {
   return status === 'pending_payment' ? 'held' : 'booked';
 }
 
-function peopleOf({ patientId, specialistId }: VisitRow): Topic[] {
+export function peopleOf({ patientId, specialistId }: VisitRow): Topic[] {
   return specialistId ? [`user:${patientId}`, `user:${specialistId}`] : [`user:${patientId}`];
 }

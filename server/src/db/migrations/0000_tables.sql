@@ -29,6 +29,16 @@ CREATE TABLE "agreements" (
 	CONSTRAINT "agreements_code" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "room_seats" (
+	"room_id" uuid NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seat_key" uuid NOT NULL,
+	"connection_id" uuid,
+	"present_until" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "room_seats_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "queue_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"visit_id" uuid NOT NULL,
@@ -203,6 +213,8 @@ CREATE TABLE "visits" (
 );
 --> statement-breakpoint
 ALTER TABLE "agreement_guesses" ADD CONSTRAINT "agreement_guesses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_seats" ADD CONSTRAINT "room_seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "queue_entries" ADD CONSTRAINT "queue_entries_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_log" ADD CONSTRAINT "email_log_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_emails" ADD CONSTRAINT "pending_emails_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -222,6 +234,7 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_patient_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "visits" ADD CONSTRAINT "visits_specialist_id_specialists_user_id_fk" FOREIGN KEY ("specialist_id") REFERENCES "public"."specialists"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_agreement_code_agreements_code_fk" FOREIGN KEY ("agreement_code") REFERENCES "public"."agreements"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "room_seats_of_connection" ON "room_seats" USING btree ("connection_id");--> statement-breakpoint
 CREATE INDEX "queue_entries_waiting" ON "queue_entries" USING btree ("specialty","position") WHERE "queue_entries"."state" = 'waiting';--> statement-breakpoint
 CREATE INDEX "pending_emails_due" ON "pending_emails" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "messages_of_thread" ON "messages" USING btree ("thread_id","sent_at","id");--> statement-breakpoint

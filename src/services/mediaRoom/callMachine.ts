@@ -24,15 +24,16 @@ export interface Call {
 type RoomReport = { type: 'room'; side: 'patient' | 'specialist'; calling: boolean; otherPresent: boolean };
 
 export type CallEvent =
-  | { type: 'open' | 'join' | 'reconnect' | 'close' | 'socketBack' | 'asked' | 'offered' | 'heard' | 'tick' }
+  | { type: 'join' | 'reconnect' | 'close' | 'socketBack' | 'asked' | 'heard' | 'tick' }
+  | { type: 'offered'; linkId: string }
   | { type: 'end'; cause: EndCause }
   | RoomReport;
 
 export type Command = 'enter' | 'leave' | 'offer' | 'ask' | 'answer' | 'dropLink' | 'checkSocket';
 type Step = [Call, ...Command[]];
 
-export const NO_CALL: Call = {
-  phase: 'closed',
+export const NEW_CALL: Call = {
+  phase: 'preview',
   endCause: null,
   side: null,
   entering: false,
@@ -51,8 +52,6 @@ const isTrying = (phase: RoomPhase) => phase === 'connecting' || phase === 'reco
 /** The call's whole course: the next state, and what the room must do. `now` is in milliseconds. */
 export function advance(call: Call, event: CallEvent, now: number): Step {
   switch (event.type) {
-    case 'open':
-      return leave(call, { phase: 'preview' });
     case 'close':
       return leave(call, { phase: 'closed' });
     case 'end':
@@ -89,7 +88,7 @@ function end(call: Call, endCause: EndCause): Step {
 }
 
 function leave(call: Call, after: Partial<Call>): Step {
-  const next = { ...NO_CALL, ...after };
+  const next = { ...NEW_CALL, ...after };
   return hasJoined(call.phase) ? [next, 'dropLink', 'leave'] : [next];
 }
 

@@ -19,7 +19,11 @@ const RESULT_BY_ERROR: Record<string, DeviceResult> = {
 };
 
 /** Opens one device at a time, so that trouble with the camera never costs the microphone. */
-export async function capture(device: DeviceKind, constraints: Constraints, how: 'ask' | 'look'): Promise<Capture> {
+export async function capture(
+  device: DeviceKind,
+  constraints: Constraints,
+  how: 'ask' | 'look',
+): Promise<Capture> {
   try {
     if (await isRefused(device, how)) return { result: 'denied', stream: null };
     return { result: 'ok', stream: await mediaDevices.getUserMedia(constraints) };

@@ -8,9 +8,12 @@ export function openSpeaker(): Speaker {
   const audio = new Audio();
   audio.autoplay = true;
   document.body.append(audio);
+  let playing: MediaStream | null = null;
   return {
     play(stream) {
-      audio.srcObject = new MediaStream(stream.getAudioTracks());
+      // The sound alone, or playback would wait for a picture that may never come.
+      if (stream !== playing) audio.srcObject = new MediaStream(stream.getAudioTracks());
+      playing = stream;
     },
     close() {
       audio.srcObject = null;

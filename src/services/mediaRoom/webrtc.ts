@@ -1,6 +1,11 @@
 import type { MediaStream } from 'react-native-webrtc';
 
-export { mediaDevices, type MediaStream, type MediaStreamTrack, RTCPeerConnection } from 'react-native-webrtc';
+export {
+  mediaDevices,
+  type MediaStream,
+  type MediaStreamTrack,
+  RTCPeerConnection,
+} from 'react-native-webrtc';
 
 /** On a phone `stop` only disables a track. `release` frees the device. */
 export function releaseStream(stream: MediaStream): void {

@@ -1,0 +1,130 @@
+import { stopAll } from '../../utils/stopAll';
+import { onReturnToFront } from '../foreground';
+import { socket } from '../socket';
+import { holdsDevices, isOnCall } from './callMachine';
+import { CLOSED_ROOM } from './closedRoom';
+import { Devices } from './devices';
+import { watchLevel } from './levelMeter';
+import { loadChoices, saveChoices } from './savedChoices';
+import { Seat } from './seat';
+import { openSpeaker } from './sound';
+import { UNMEASURED } from './statistics';
+import type { Choices, RoomState, Speaker } from './types';
+import type { MediaStreamTrack } from './webrtc';
+
+const TICK_MS = 500;
+
+/** One stay in a visit's room, from preview to the end. After any change it brings every part into line. */
+export class Stay {
+  readonly seat;
+  readonly devices = new Devices(() => this.update());
+
+  private chosen: Partial<Choices> = {};
+  private choicesLoaded = false;
+  private other = CLOSED_ROOM.other;
+  private wantsToJoin = false;
+  private speaker: Speaker | null = null;
+  private meter: { track: MediaStreamTrack; stop(): void } | null = null;
+  private stopListening: (() => void) | null;
+
+  constructor(
+    private readonly visitId: string,
+    private readonly show: (state: Partial<RoomState>) => void,
+  ) {
+    this.seat = new Seat(visitId, () => this.update());
+    this.stopListening = this.listen();
+    void loadChoices(visitId).then((saved) => {
+      this.chosen = { ...saved, ...this.chosen };
+      this.choicesLoaded = true;
+      this.update();
+    });
+  }
+
+  join(): void {
+    this.wantsToJoin = true;
+    this.update();
+  }
+
+  choose(change: Partial<Choices>): void {
+    this.chosen = { ...this.chosen, ...change };
+    saveChoices(this.visitId, this.chosen);
+    this.update();
+    if (change.cameraOff === false) this.devices.check('look');
+  }
+
+  private listen(): () => void {
+    const timer = setInterval(() => void this.seat.tick(), TICK_MS);
+    return stopAll(
+      () => clearInterval(timer),
+      socket.subscribe((event) => this.seat.hear(event)),
+      socket.hurry(),
+      // Only look: on Android, asking sends the app to the background and back, which would ask again forever.
+      onReturnToFront(() => this.devices.check('look')),
+    );
+  }
+
+  private update(): void {
+    if (!this.stopListening) return;
+    const { phase } = this.seat.call;
+    if (this.wantsToJoin && phase === 'preview' && this.devices.microphone.result === 'ok') {
+      return this.seat.dispatch({ type: 'join' });
+    }
+
+    const choices = { ...CLOSED_ROOM.choices, ...this.chosen };
+    this.other = this.seat.link?.otherChoices ?? this.other;
+    if (!holdsDevices(phase)) {
+      this.stopListening();
+      this.stopListening = null;
+      this.devices.release();
+    } else if (this.choicesLoaded) {
+      const filming = !choices.cameraOff && !choices.soundOnly && !this.other.soundOnly;
+      this.devices.want(choices.muted, filming ? choices.facing : null);
+    }
+    if (isOnCall(phase)) this.sendMedia(choices);
+    this.updateSpeaker(isOnCall(phase));
+    this.updateMeter(isOnCall(phase) ? null : this.devices.track('microphone'));
+    this.show(this.describe(choices));
+  }
+
+  private sendMedia({ muted, soundOnly }: Choices): void {
+    const audio = this.devices.track('microphone');
+    const video = this.devices.track('camera');
+    this.seat.link?.send({ audio, video, choices: { muted: muted || !audio, cameraOff: !video, soundOnly } });
+  }
+
+  private updateSpeaker(onCall: boolean): void {
+    if (!onCall) this.speaker?.close();
+    this.speaker = onCall ? (this.speaker ?? openSpeaker()) : null;
+    if (this.seat.link?.stream) this.speaker?.play?.(this.seat.link.stream);
+  }
+
+  private updateMeter(track: MediaStreamTrack | null): void {
+    if (track === (this.meter?.track ?? null)) return;
+    this.meter?.stop();
+    this.meter = track && {
+      track,
+      stop: watchLevel(track, (microphoneLevel) => this.show({ microphoneLevel })),
+    };
+    this.show({ microphoneLevel: 0 });
+  }
+
+  private describe(choices: Choices): Partial<RoomState> {
+    const { phase, endCause } = this.seat.call;
+    const liveLink = phase === 'live' ? this.seat.link : null;
+    const { encrypted, quality, staysPoor } = liveLink?.health ?? UNMEASURED;
+    const soundOnly = choices.soundOnly || this.other.soundOnly;
+    return {
+      phase,
+      endCause,
+      choices,
+      other: this.other,
+      camera: this.devices.camera.result,
+      microphone: this.devices.microphone.result,
+      localStream: this.devices.camera.stream,
+      remoteStream: liveLink && !this.other.cameraOff && !soundOnly ? liveLink.stream : null,
+      encrypted,
+      quality,
+      staysPoor: staysPoor && !soundOnly,
+    };
+  }
+}

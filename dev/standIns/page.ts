@@ -1,3 +1,4 @@
+import escapeHtml from 'escape-html';
 import type { FastifyReply } from 'fastify';
 
 /** Text that is already safe to send as HTML. */
@@ -11,7 +12,7 @@ function render(fragment: Fragment): string {
   if (fragment instanceof Markup) return fragment.source;
   if (Array.isArray(fragment)) return fragment.map(render).join('');
   if (fragment === false || fragment === undefined) return '';
-  return String(fragment).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  return escapeHtml(String(fragment));
 }
 
 /** A template that escapes every value, except those that it made itself. */

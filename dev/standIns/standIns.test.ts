@@ -76,7 +76,7 @@ test('the mailbox shows a mail as text, whatever it holds', async () => {
   });
 
   for (const page of [await read(`${url}/mail`), await read(`${url}/mail/0`)]) {
-    expect(page).toContain('&#34;&#62;&#60;img src=x&#62;');
+    expect(page).toContain('&quot;&gt;&lt;img src=x&gt;');
     expect(page).not.toContain('<img');
   }
   expect(await read(`${url}/mail/0/hemstund.ics`)).toBe('BEGIN:VCALENDAR');

@@ -75,5 +75,6 @@ describe('over mutual TLS', () => {
 });
 
 test('opens the BankID app unless told otherwise', () => {
-  expect(client.launchUrl('abc')).toBe('https://app.bankid.com/?autostarttoken=abc');
+  expect(client.launchUrl('abc', 'computer')).toBe('bankid:///?autostarttoken=abc');
+  expect(client.launchUrl('abc', 'mobile')).toBe('https://app.bankid.com/?autostarttoken=abc');
 });

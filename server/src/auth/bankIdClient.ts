@@ -3,13 +3,13 @@ import { Agent, fetch } from 'undici';
 import { z } from 'zod';
 import { EidRefusal, type EidProvider } from './eid';
 
-const BANKID_APP_URL = 'https://app.bankid.com/';
+const BANKID_APP_URLS = { mobile: 'https://app.bankid.com/', computer: 'bankid:///' };
 const TIMEOUT_MS = 8_000;
 
 export interface BankIdSettings {
   /** Such as https://appapi2.bankid.com/rp/v6.0 */
   apiUrl: string;
-  /** The address that opens the e-ID app. */
+  /** The address that opens the e-ID app, if it is not BankID's own. */
   appUrl?: string;
   /** The clinic's certificate. `ca` replaces the system's roots, which pins BankID's own. */
   tls?: Pick<SecureContextOptions, 'ca' | 'pfx' | 'passphrase' | 'cert' | 'key'>;
@@ -39,7 +39,7 @@ const collectReply = z.discriminatedUnion('status', [
 const errorReply = z.object({ errorCode: z.string() });
 
 /** BankID's relying-party API, version 6. Throws at once if the certificate cannot be loaded. */
-export function createBankIdClient({ apiUrl, appUrl = BANKID_APP_URL, tls }: BankIdSettings): EidProvider {
+export function createBankIdClient({ apiUrl, appUrl, tls }: BankIdSettings): EidProvider {
   const dispatcher = new Agent({ connect: { secureContext: createSecureContext(tls) } });
 
   async function post(path: string, body: object): Promise<unknown> {
@@ -64,6 +64,7 @@ export function createBankIdClient({ apiUrl, appUrl = BANKID_APP_URL, tls }: Ban
     async cancel(orderRef) {
       await post('/cancel', { orderRef });
     },
-    launchUrl: (autoStartToken) => `${appUrl}?autostarttoken=${encodeURIComponent(autoStartToken)}`,
+    launchUrl: (autoStartToken, device) =>
+      `${appUrl ?? BANKID_APP_URLS[device]}?autostarttoken=${encodeURIComponent(autoStartToken)}`,
   };
 }

@@ -29,7 +29,7 @@ export interface EidProvider {
   collect(orderRef: string): Promise<EidProgress>;
   cancel(orderRef: string): Promise<void>;
   /** The address that opens the e-ID app on the person's own device. */
-  launchUrl(autoStartToken: string): string;
+  launchUrl(autoStartToken: string, device: 'mobile' | 'computer'): string;
 }
 
 export class EidRefusal extends Error {

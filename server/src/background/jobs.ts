@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Queries } from '../db/database';
 
-export type JobName = 'sendMail' | 'syncPayment';
+export type JobName = 'endSignIn' | 'sendMail' | 'syncPayment';
 
 /**
  * Queues an effect on one row, to run as soon as the transaction commits. A job is tried once and may run

@@ -17,8 +17,12 @@ export function hashSecret(secret: string): string {
   return createHash('sha256').update(secret).digest('base64url');
 }
 
-export async function startSession(db: Queries, userId: string, now: Date): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+export async function startSession(
+  db: Queries,
+  userId: string,
+  now: Date,
+  token = randomBytes(32).toString('base64url'),
+): Promise<string> {
   await db.insert(sessions).values({ userId, tokenHash: hashSecret(token), expiresAt: sessionEndsAt(now) });
   return token;
 }

@@ -163,6 +163,28 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_twelve_digits" CHECK ("users"."personal_number" ~ '^[0-9]{12}$')
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key_hash" text NOT NULL,
+	"request" jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"order" jsonb,
+	"collect_at" timestamp (3) with time zone NOT NULL,
+	"unanswered_collects" integer DEFAULT 0 NOT NULL,
+	"step" text DEFAULT 'open_app' NOT NULL,
+	"failure" text,
+	"user_id" uuid,
+	"token_salt" text,
+	CONSTRAINT "sign_in_attempts_one_per_key" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_proofs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"completion_data" jsonb NOT NULL,
+	"completed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tasks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" "task_kind" NOT NULL,
@@ -228,6 +250,8 @@ ALTER TABLE "health_data_reads" ADD CONSTRAINT "health_data_reads_reader_id_user
 ALTER TABLE "health_data_reads" ADD CONSTRAINT "health_data_reads_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "specialists" ADD CONSTRAINT "specialists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_attempts" ADD CONSTRAINT "sign_in_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_proofs" ADD CONSTRAINT "sign_in_proofs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_specialist_id_specialists_user_id_fk" FOREIGN KEY ("specialist_id") REFERENCES "public"."specialists"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -249,6 +273,7 @@ CREATE INDEX "payments_due" ON "payments" USING btree ("sync_at") WHERE "payment
 CREATE INDEX "health_data_reads_of_patient" ON "health_data_reads" USING btree ("patient_id","read_at");--> statement-breakpoint
 CREATE INDEX "sessions_of_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_due" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_due" ON "sign_in_attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "tasks_one_open" ON "tasks" USING btree ("visit_id","kind") WHERE "tasks"."done_at" is null;--> statement-breakpoint
 CREATE INDEX "tasks_open" ON "tasks" USING btree ("created_at","id") WHERE "tasks"."done_at" is null;--> statement-breakpoint
 CREATE INDEX "slots_of_specialist" ON "slots" USING btree ("specialist_id","start");--> statement-breakpoint

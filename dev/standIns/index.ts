@@ -52,7 +52,11 @@ export async function startStandIns(options: StandInOptions) {
   const settings = {
     bankId: { apiUrl: urlOf(BANKID_API_PATH), appUrl: urlOf(BANKID_APP_PATH) },
     gateway: { url: urlOf(GATEWAY_API_PATH), apiKey },
-    smtp: { url: mailbox.url, from: 'Hemstund <kliniken@hemstund.example>', requireTls: false },
+    smtp: {
+      url: mailbox.url,
+      from: { name: 'Hemstund', address: 'kliniken@hemstund.example' },
+      requireTls: false,
+    },
   };
 
   return {

@@ -3,7 +3,11 @@ import { startMailbox } from '../../../dev/standIns/mailbox/mailbox';
 import { createSmtpMailer } from './mailer';
 
 const mailbox = await startMailbox({ now: () => new Date() });
-const settings = { url: mailbox.url, from: 'Hemstund <kliniken@hemstund.example>', requireTls: false };
+const settings = {
+  url: mailbox.url,
+  from: { name: 'Hemstund', address: 'kliniken@hemstund.example' },
+  requireTls: false,
+};
 const mail = {
   to: 'elin@example.com',
   subject: 'Ditt besök är bokat',

@@ -22,7 +22,7 @@ export interface Mailer {
 export interface SmtpSettings {
   /** smtp://user:password@host:587, or smtps:// for TLS from the first byte. */
   url: string;
-  from: string;
+  from: { name: string; address: string };
   /** Send nothing unless the connection is encrypted. */
   requireTls: boolean;
 }

@@ -1,7 +1,6 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, exists, gt, lt, sql, type SQL } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { oncePer } from '../db/database';
 import { roomSeats } from '../db/schema/calls';
@@ -19,11 +18,7 @@ export const presenceEndsAt = (now: Date): Date => addSeconds(now, PRESENCE_SECO
 /** For a query on `visits`: whether the patient is in the room right now. */
 export function patientPresent(now: Date): SQL<boolean> {
   const isPatients = and(eq(roomSeats.roomId, visits.roomId), eq(roomSeats.userId, visits.patientId));
-  const seat = new QueryBuilder()
-    .select({ userId: roomSeats.userId })
-    .from(roomSeats)
-    .where(and(isPatients, gt(roomSeats.presentUntil, now)));
-  return exists(seat).mapWith(Boolean);
+  return sql`exists (select from ${roomSeats} where ${and(isPatients, gt(roomSeats.presentUntil, now))})`;
 }
 
 /** Vouches for this server's own sockets, and clears away seats that nobody came back to. */

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
 import { answeredCall, readyVisit, roomDevice } from '../../../test/support/meeting';
+import { roomSeats } from '../db/schema/calls';
 
 const RING_MS = 45_000;
 

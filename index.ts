@@ -7,10 +7,9 @@ import { App } from './App';
 import { config } from './src/config';
 import type { Services } from './src/hooks/useServices';
 import { reportCrash, startCrashReports } from './src/services/crashReports';
-import { CLOSED_ROOM } from './src/services/mediaRoom/closedRoom';
 
 const services: Services = {
-  loadMediaRoom: async () => ({ getState: () => CLOSED_ROOM, subscribe: () => () => undefined }) as never,
+  loadMediaRoom: async () => (await import('./src/services/mediaRoom/webRtcRoom')).createWebRtcRoom(),
   reportCrash,
 };
 

@@ -20,6 +20,8 @@ export const size = {
   tabBar: 64,
   callControl: 52,
   hangUp: 64,
+  halo: 136,
+  selfView: 168,
   textArea: 112,
   /** The least room that words get beside something else, before they move to a line of their own. */
   textColumn: 140,

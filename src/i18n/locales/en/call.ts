@@ -79,10 +79,10 @@ export const call = {
         text: 'Close other apps that use the camera. Without it you are only heard.',
       },
     },
-    bothDenied: {
+    both: { denied: {
       title: 'Allow the camera and the microphone',
       text: "Hemstund needs them so that you can be seen and heard. The call can't start without the microphone.",
-    },
+    } },
   },
   settings: {
     open: 'Open settings',
@@ -103,7 +103,7 @@ export const call = {
     own: 'Your camera',
     other: 'Video of {{name}}',
     ownOff: 'Your camera is off',
-    otherOff: 'Their camera is off',
+    otherOff: "{{name}}'s camera is off",
     ownMuted: 'You are muted',
     otherMuted: '{{name}} is muted',
     soundOnly: 'Sound only',

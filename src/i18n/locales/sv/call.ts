@@ -81,10 +81,10 @@ export const call: typeof english = {
         text: 'Stäng andra appar som använder kameran. Utan den hörs du, men syns inte.',
       },
     },
-    bothDenied: {
+    both: { denied: {
       title: 'Tillåt kameran och mikrofonen',
       text: 'Hemstund behöver dem för att du ska synas och höras. Samtalet kan inte starta utan mikrofonen.',
-    },
+    } },
   },
   settings: {
     open: 'Öppna inställningar',
@@ -105,7 +105,7 @@ export const call: typeof english = {
     own: 'Din kamera',
     other: 'Video från {{name}}',
     ownOff: 'Din kamera är av',
-    otherOff: 'Har kameran avstängd',
+    otherOff: '{{name}} har kameran av',
     ownMuted: 'Ditt ljud är av',
     otherMuted: '{{name}} har ljudet av',
     soundOnly: 'Bara ljud',

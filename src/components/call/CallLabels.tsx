@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRoomState } from '../../hooks/useMediaRoom';
+import { space } from '../../theme';
+import { useAnnouncement } from '../common';
+import { useDeviceSwitches } from '../../hooks/useDeviceSwitches';
+import { VideoLabel } from './VideoLabel';
+
+/** Why someone cannot be seen or heard. Screen readers are told each time it changes. */
+export function CallLabels({ name }: { name: string }) {
+  const { t } = useTranslation();
+  const phase = useRoomState((room) => room.phase);
+  const other = useRoomState((room) => room.other);
+  const soundOnly = useRoomState((room) => room.choices.soundOnly) || other.soundOnly;
+  const { microphone } = useDeviceSwitches();
+  const live = phase === 'live';
+
+  const labels = (
+    [
+      { shown: phase === 'ringing', icon: 'phone-call', text: t('call.phase.ringing') },
+      { shown: phase === 'connecting', icon: 'loader', text: t('call.phase.connecting') },
+      { shown: live && soundOnly, icon: 'headphones', text: t('call.video.soundOnly') },
+      { shown: live && other.cameraOff && !soundOnly, icon: 'video-off', text: t('call.video.otherOff', { name }) },
+      { shown: live && other.muted, icon: 'mic-off', text: t('call.video.otherMuted', { name }) },
+      { shown: microphone.off, icon: 'mic-off', text: t('call.video.ownMuted') },
+    ] as const
+  ).filter(({ shown }) => shown);
+  useAnnouncement(labels.map(({ text }) => text).join('. '));
+
+  return (
+    <View role="status" aria-live="polite" style={styles.labels}>
+      {labels.map(({ icon, text }) => (
+        <VideoLabel key={text} large icon={icon} text={text} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ labels: { alignItems: 'center', gap: space.xs } });

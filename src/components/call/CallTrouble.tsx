@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMediaRoom, useRoomState } from '../../hooks/useMediaRoom';
+import { Button } from '../common';
+import { Advice } from './Advice';
+
+/** What is wrong with the call's connection, and what can be done. Draws nothing while all is well. */
+export function CallTrouble() {
+  const { t } = useTranslation();
+  const room = useMediaRoom();
+  const phase = useRoomState((state) => state.phase);
+  const staysPoor = useRoomState((state) => state.staysPoor);
+  const [keepsVideo, setKeepsVideo] = useState(false);
+
+  if (phase === 'reconnecting') {
+    return (
+      <Advice icon="refresh-cw" tone="warning" title={t('call.phase.reconnecting')} text={t('call.phase.reconnectingText')} />
+    );
+  }
+  if (phase === 'lost') {
+    return (
+      <Advice icon="wifi-off" tone="error" title={t('call.phase.lost')} text={t('call.phase.lostText')}>
+        <Button icon="refresh-cw" label={t('call.phase.reconnect')} onPress={room.reconnect} />
+      </Advice>
+    );
+  }
+  if (!staysPoor || keepsVideo) return null;
+  return (
+    <Advice icon="headphones" tone="warning" title={t('call.soundOnly.title')} text={t('call.soundOnly.text')}>
+      <Button compact label={t('call.soundOnly.accept')} onPress={() => room.choose({ soundOnly: true })} />
+      <Button compact kind="secondary" label={t('call.soundOnly.decline')} onPress={() => setKeepsVideo(true)} />
+    </Advice>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
+import { radius, size, themedStyles } from '../../theme';
+
+const BREATH_MS = 1600;
+const RING_SCALES = [
+  [0.72, 0.8],
+  [0.84, 1],
+];
+
+function useBreath(breathing: boolean) {
+  const [breath] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    if (!breathing) return;
+    const to = (toValue: number) =>
+      Animated.timing(breath, { toValue, duration: BREATH_MS, useNativeDriver: Platform.OS !== 'web' });
+    const loop = Animated.loop(Animated.sequence([to(0), to(1)]));
+    let shown = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => shown && !reduced && loop.start());
+    return () => {
+      shown = false;
+      loop.stop();
+    };
+  }, [breath, breathing]);
+
+  return breath;
+}
+
+/** Soft rings around a portrait. They breathe while someone waits, to show that the app has not stopped. */
+export function Halo({ breathing = true, children }: PropsWithChildren<{ breathing?: boolean }>) {
+  const styles = useStyles();
+  const breath = useBreath(breathing);
+  return (
+    <View style={styles.halo} aria-hidden>
+      {RING_SCALES.map((outputRange, index) => (
+        <Animated.View
+          key={index}
+          style={[styles.ring, { transform: [{ scale: breath.interpolate({ inputRange: [0, 1], outputRange }) }] }]}
+        />
+      ))}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  halo: { width: size.halo, height: size.halo, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute', inset: 0, borderRadius: radius.round, backgroundColor: colors.primary, opacity: 0.1 },
+}));

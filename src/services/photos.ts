@@ -12,6 +12,7 @@ export interface ChosenPhotos {
 
 /** Opens the system's picker, which needs no permission. One bad file does not cost the others. */
 export async function choosePhotos(room: number): Promise<ChosenPhotos> {
+  if (room === 0) return { photos: [], leftOut: 'tooMany' };
   const { assets } = await launchImageLibraryAsync({
     allowsMultipleSelection: room > 1,
     selectionLimit: room,
@@ -34,5 +35,3 @@ async function toJpeg({ uri, width, height }: ImagePickerAsset) {
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
   return saved.base64;
 }
-
-export const photoUri = (base64: string) => `data:image/jpeg;base64,${base64}`;

@@ -23,6 +23,8 @@ export const size = {
   halo: 136,
   selfView: 168,
   textArea: 112,
+  thumbnail: 72,
+  photo: 88,
   /** The least room that words get beside something else, before they move to a line of their own. */
   textColumn: 140,
   dialog: 420,

@@ -5,6 +5,7 @@ import { stopAll } from '../../utils/stopAll';
 import { onReturnToFront } from '../foreground';
 import { socket, type SocketEvent } from '../socket';
 import { markStale } from './client';
+import { THREAD_ROUTES } from './threads';
 
 export const VISIT_ROUTES: RouteKey[] = [
   'GET /visits',
@@ -25,7 +26,7 @@ const STALE_AFTER: Partial<Record<SocketEvent['type'], RouteKey[]>> = {
   'queue.called': VISIT_ROUTES,
   'queue.position': ['GET /visits/:id/queue-place'],
   'dropIn.changed': ['GET /drop-in', 'GET /drop-in/queue', 'GET /drop-in/duty'],
-  'thread.changed': ['GET /threads', 'GET /threads/unread', 'GET /threads/:id', 'GET /threads/:id/messages'],
+  'thread.changed': THREAD_ROUTES,
   'tasks.changed': ['GET /tasks'],
 };
 

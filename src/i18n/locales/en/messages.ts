@@ -20,12 +20,11 @@ export const messages = {
   write: 'Write a message',
   send: 'Send',
   pending: 'Pending',
-  pendingOffline: "Pending: it will be sent when you're back online",
+  pendingOffline: "Pending until you're back online",
   notSent: 'Not sent',
   notSaved: "This device couldn't store the message. Free some space and try again.",
   sendWithoutPhotos: 'Send without photos',
   earlierNotLoaded: "We couldn't load the earlier messages.",
-  newReply: 'New message from {{name}}',
   discard: {
     action: 'Delete',
     title: 'Delete this message?',

@@ -22,12 +22,11 @@ export const messages: typeof english = {
   write: 'Skriv här',
   send: 'Skicka',
   pending: 'Väntar',
-  pendingOffline: 'Väntar: skickas när du är ansluten igen',
+  pendingOffline: 'Väntar tills du är ansluten igen',
   notSent: 'Inte skickat',
   notSaved: 'Enheten kunde inte spara meddelandet. Frigör lite utrymme och försök igen.',
   sendWithoutPhotos: 'Skicka utan bilder',
   earlierNotLoaded: 'Vi kunde inte hämta de tidigare meddelandena.',
-  newReply: 'Nytt meddelande från {{name}}',
   discard: {
     action: 'Ta bort',
     title: 'Ta bort meddelandet?',

@@ -1,13 +1,14 @@
 import { estimatedWaitMinutes, type Specialty } from '@hemstund/contract';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Queries, Transaction } from '../db/database';
 import { queueEntries } from '../db/schema/dropIn';
 import { specialists, users } from '../db/schema/people';
 import { visits, type VisitRow } from '../db/schema/visits';
 import { publish } from '../realtime/publish';
 
-export const isWaiting = eq(queueEntries.state, 'waiting');
-const waitingFor = (specialty: Specialty) => and(isWaiting, eq(queueEntries.specialty, specialty));
+const isWaiting = eq(queueEntries.state, 'waiting');
+export const waitingFor = (specialty: Specialty | Column) =>
+  and(isWaiting, eq(queueEntries.specialty, specialty));
 
 /**
  * Changes to one specialty's queue and duty take turns.

@@ -1,7 +1,6 @@
 export const dropIn = {
   title: 'Waiting room',
   position: 'You are number {{position}} in the queue',
-  next: 'You are next',
   wait_one: 'About {{count}} minute to wait',
   wait_other: 'About {{count}} minutes to wait',
   keepsPlace: 'You keep your place while you are offline.',

@@ -4,7 +4,6 @@ export const specialist = {
     visits: 'Visits',
     emptyTitle: 'No visits this day',
     emptyText: 'Patients book the times that you add under Availability.',
-    back: 'Back to My day',
   },
   presence: {
     present: 'Here now',
@@ -14,9 +13,7 @@ export const specialist = {
   },
   prepare: 'Prepare',
   callPatient: 'Call patient',
-  callAgain: 'Call again',
   awaitsReady: 'You can call once the patient has tapped "I\'m ready".',
-  noAnswer: 'The patient is told that you called. You can try again now or later.',
   reason: 'Reason',
   noReason: 'No reason was given.',
   personalNumber: 'Personal ID number',
@@ -24,7 +21,7 @@ export const specialist = {
   queue: {
     title: 'Drop-in queue',
     takeNext: 'Take next',
-    offDuty: 'You are not on drop-in duty. Turn it on under Availability.',
+    titleWithCount: 'Drop-in queue ({{waiting}})',
   },
   close: {
     action: 'Close visit',
@@ -34,7 +31,7 @@ export const specialist = {
     followUpHint: 'A coordinator gets a task to book it.',
     confirm: 'Save and close visit',
     done: 'The visit is closed.',
-    doneWithFollowUp: 'The visit is closed. A coordinator will book the follow-up.',
+    alreadyOver: "The visit was cancelled, so it can't be closed.",
     notUnderWay: 'Only a visit whose call was answered can be closed.',
   },
 };

@@ -3,7 +3,6 @@ import type { dropIn as english } from '../en/dropIn';
 export const dropIn: typeof english = {
   title: 'Väntrum',
   position: 'Du har plats {{position}} i kön',
-  next: 'Du står näst på tur',
   wait_one: 'Cirka {{count}} minuts väntetid',
   wait_other: 'Cirka {{count}} minuters väntetid',
   keepsPlace: 'Du behåller din plats medan du är offline.',

@@ -6,7 +6,6 @@ export const specialist: typeof english = {
     visits: 'Besök',
     emptyTitle: 'Inga besök den här dagen',
     emptyText: 'Patienter bokar de tider som du lägger till under Tillgänglighet.',
-    back: 'Tillbaka till Min dag',
   },
   presence: {
     present: 'Här nu',
@@ -16,9 +15,7 @@ export const specialist: typeof english = {
   },
   prepare: 'Förbered',
   callPatient: 'Ring patienten',
-  callAgain: 'Ring igen',
   awaitsReady: 'Du kan ringa när patienten har tryckt på ”Jag är redo”.',
-  noAnswer: 'Patienten får veta att du ringde. Du kan försöka igen nu eller senare.',
   reason: 'Anledning',
   noReason: 'Ingen anledning har angetts.',
   personalNumber: 'Personnummer',
@@ -26,7 +23,7 @@ export const specialist: typeof english = {
   queue: {
     title: 'Drop-in-kö',
     takeNext: 'Ta nästa',
-    offDuty: 'Du har inte drop-in-pass nu. Slå på det under Tillgänglighet.',
+    titleWithCount: 'Drop-in-kö ({{waiting}})',
   },
   close: {
     action: 'Avsluta besöket',
@@ -36,7 +33,7 @@ export const specialist: typeof english = {
     followUpHint: 'En koordinator får i uppgift att boka det.',
     confirm: 'Spara och avsluta besöket',
     done: 'Besöket är avslutat.',
-    doneWithFollowUp: 'Besöket är avslutat. En koordinator bokar återbesöket.',
+    alreadyOver: "Besöket har avbokats och kan därför inte avslutas.",
     notUnderWay: 'Bara ett besök där samtalet har besvarats kan avslutas.',
   },
 };

@@ -1,0 +1,45 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CallTheme, FRAME_TEXT_SCALE, size, space } from '../../theme';
+import { IconTile, Initials, Text, useAnnouncement } from '../common';
+import { CallBackdrop } from './CallBackdrop';
+import { Halo } from './Halo';
+
+interface Props extends PropsWithChildren {
+  /** The other person, once known. */
+  name: string | undefined;
+  title: string;
+  text: string;
+  ringing?: boolean;
+}
+
+/** A whole dark screen about a call that rings or has ended. Its children are the ways forward. */
+export function CallNotice({ name, title, text, ringing = false, children }: Props) {
+  useAnnouncement(title);
+  return (
+    <CallTheme>
+      <CallBackdrop>
+        <ScrollView contentContainerStyle={styles.column}>
+          <View style={styles.news}>
+            <Halo breathing={ringing}>{name ? <Initials hero name={name} /> : <IconTile hero icon="video" />}</Halo>
+            <View role="alert" aria-live="assertive" style={styles.words}>
+              <Text variant="title" role="heading" aria-level={1} centered maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+                {title}
+              </Text>
+              <Text tone="neutral" centered>
+                {text}
+              </Text>
+            </View>
+          </View>
+          {children}
+        </ScrollView>
+      </CallBackdrop>
+    </CallTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, width: '100%', maxWidth: size.dialog, alignSelf: 'center', gap: space.md, padding: space.md },
+  news: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
+  words: { gap: space.sm },
+});

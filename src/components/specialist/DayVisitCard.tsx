@@ -1,0 +1,77 @@
+import type { DayVisit } from '@hemstund/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useEnterCall } from '../../hooks/useMeeting';
+import { formatDayAndTime } from '../../utils/format';
+import { Button, Card, CardRow, Initials, Text } from '../common';
+import { ButtonRow } from '../common/ButtonRow';
+import { shownStart } from '../visits/visitWords';
+import { PresenceBadge } from './PresenceBadge';
+
+const REASON_LINES = 4;
+
+interface Props {
+  visit: DayVisit;
+  now: Date;
+  /** One of the specialist's calls is still open. */
+  busy: boolean;
+}
+
+export function DayVisitCard({ visit, now, busy }: Props) {
+  const { t } = useTranslation();
+  const isPlain = visit.kind === 'booked_by_patient' || visit.kind === 'booked_by_staff';
+  const when = formatDayAndTime(shownStart(visit), now);
+
+  return (
+    <Card>
+      <CardRow
+        leading={<Initials name={visit.patient.name} />}
+        title={visit.patient.name}
+        subtitle={isPlain ? when : `${when} · ${t(`visits.kind.${visit.kind}`)}`}
+        trailing={<PresenceBadge visit={visit} present={visit.patientPresent} now={now} />}
+      />
+      <Text variant="secondary" numberOfLines={REASON_LINES}>
+        {visit.reason || t('specialist.noReason')}
+      </Text>
+      <Actions visit={visit} busy={busy} />
+    </Card>
+  );
+}
+
+function Actions({ visit, busy }: Omit<Props, 'now'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const enterCall = useEnterCall();
+  const open = (screen: 'Meeting' | 'VisitClose') => () => navigation.navigate(screen, { visitId: visit.id });
+  const named = (label: string) => ({ compact: true, label, spokenLabel: `${label}, ${visit.patient.name}` });
+  const prepare = <Button {...named(t('specialist.prepare'))} kind="secondary" onPress={open('Meeting')} />;
+
+  switch (visit.status) {
+    case 'scheduled':
+      return prepare;
+    case 'ready':
+      return (
+        <ButtonRow>
+          {prepare}
+          <Button
+            {...named(t('specialist.callPatient'))}
+            needsConnection
+            icon="video"
+            disabledReason={busy && t('errors.specialist_busy')}
+            onPress={() => enterCall(visit.id, 'call')}
+          />
+        </ButtonRow>
+      );
+    case 'in_call':
+      return (
+        <ButtonRow>
+          {visit.answeredAt && <Button {...named(t('specialist.close.action'))} kind="secondary" onPress={open('VisitClose')} />}
+          <Button {...named(t('visits.returnToCall'))} needsConnection icon="video" onPress={() => enterCall(visit.id)} />
+        </ButtonRow>
+      );
+    case 'completed':
+      return <Button {...named(t('specialist.readNote'))} kind="secondary" onPress={open('VisitClose')} />;
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useEnterCall } from '../../hooks/useMeeting';
+import { useDuty, useQueue, useTakeNext } from '../../hooks/useQueue';
+import { Button, ErrorNotice } from '../common';
+import { DutyCard } from '../staff/DutyCard';
+import { QueueList } from '../staff/QueueList';
+
+/** The specialist's side of drop-in. `busy` means that one of their calls is still open. */
+export function DropInPanel({ busy }: { busy: boolean }) {
+  const { t } = useTranslation();
+  const enterCall = useEnterCall();
+  const takeNext = useTakeNext();
+  const anyoneWaits = Boolean(useQueue().data?.length);
+  const offDuty = useDuty().data?.active === false;
+
+  return (
+    <>
+      <ErrorNotice error={takeNext.error} />
+      {anyoneWaits && (
+        <Button
+          needsConnection
+          icon="video"
+          label={t('specialist.queue.takeNext')}
+          busy={takeNext.isPending}
+          disabledReason={offDuty ? t('errors.not_on_duty') : busy && t('errors.specialist_busy')}
+          onPress={() => takeNext.mutate({}, { onSuccess: (visit) => enterCall(visit.id) })}
+        />
+      )}
+      {(anyoneWaits || !offDuty) && <QueueList />}
+      <DutyCard />
+    </>
+  );
+}

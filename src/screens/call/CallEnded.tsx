@@ -1,0 +1,49 @@
+import type { VisitSummary } from '@hemstund/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { BackToStart } from '../../components/call/BackToStart';
+import { CallNotice } from '../../components/call/CallNotice';
+import { Button } from '../../components/common';
+import { useRoomState } from '../../hooks/useMediaRoom';
+import { useEnterCall } from '../../hooks/useMeeting';
+import { useOtherName } from '../../hooks/useOtherName';
+import { useUser } from '../../hooks/useUser';
+import { VisitOver } from './VisitOver';
+
+/** Says why the call ended, and offers the way back in for as long as the visit is open. */
+export function CallEnded({ visit }: { visit: VisitSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const enterCall = useEnterCall();
+  const name = useOtherName(visit);
+  const isSpecialist = useUser().role === 'specialist';
+  const cause = useRoomState((room) => room.endCause);
+  if (!cause) return null;
+  // The room hears of it a moment before the visit has been fetched again.
+  if (cause === 'completed' || cause === 'cancelled') return <VisitOver visit={{ ...visit, status: cause }} />;
+
+  const unanswered = isSpecialist ? 'callAgain' : 'waitAgain';
+  const again = visit.answeredAt ? 'return' : unanswered;
+  const way = cause === 'taken_over' ? 'takeBack' : again;
+  const canClose = isSpecialist && visit.answeredAt !== null;
+
+  return (
+    <CallNotice name={name} title={t(`call.ended.${cause}`, { name })} text={t(`call.wayBack.${way}.text`)}>
+      {canClose && (
+        <Button
+          icon="edit-3"
+          label={t('specialist.close.action')}
+          onPress={() => navigation.dispatch(StackActions.popTo('VisitClose', { visitId: visit.id }))}
+        />
+      )}
+      <Button
+        needsConnection
+        kind={canClose ? 'secondary' : 'forward'}
+        icon="video"
+        label={t(`call.wayBack.${way}.action`)}
+        onPress={() => enterCall(visit.id, way === 'callAgain' ? 'call' : 'join')}
+      />
+      <BackToStart kind={canClose ? 'text' : 'secondary'} />
+    </CallNotice>
+  );
+}

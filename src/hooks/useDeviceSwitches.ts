@@ -9,7 +9,9 @@ export function useDeviceSwitches() {
   const { t } = useTranslation();
   const room = useMediaRoom();
   const silent = useRoomState(({ choices, microphone }) => choices.muted || hasFailed(microphone));
-  const dark = useRoomState(({ choices, camera }) => choices.cameraOff || choices.soundOnly || hasFailed(camera));
+  const dark = useRoomState(
+    ({ choices, camera }) => choices.cameraOff || choices.soundOnly || hasFailed(camera),
+  );
 
   return {
     microphone: {

@@ -37,7 +37,9 @@ export function useIncomingCall() {
   useSocketEvent('welcome', async () => {
     if (role !== 'patient') return;
     const upcoming = await client.fetchInfiniteQuery(visitListQuery('upcoming')).catch(() => null);
-    const ringing = upcoming?.pages[0]?.items.find((visit) => visit.status === 'in_call' && !visit.answeredAt);
+    const ringing = upcoming?.pages[0]?.items.find(
+      (visit) => visit.status === 'in_call' && !visit.answeredAt,
+    );
     if (ringing) begin(ringing.id);
   });
 

@@ -1,6 +1,7 @@
 import type { User } from '@hemstund/contract';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { IncomingCall } from '../components/call/IncomingCall';
 import { MediaRoomContext } from '../hooks/useMediaRoom';
 import { UserContext } from '../hooks/useUser';
 import type { Account } from '../services/account';
@@ -18,6 +19,7 @@ export function SignedIn({ user, account, room }: { user: User; account: Account
         <MediaRoomContext value={room}>
           <Navigation linking={signedInLinking}>
             <RoleStack />
+            <IncomingCall />
           </Navigation>
         </MediaRoomContext>
       </QueryClientProvider>

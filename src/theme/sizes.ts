@@ -29,5 +29,7 @@ export const size = {
   textColumn: 140,
   dialog: 420,
   column: 600,
+  /** The window's width from which two lists stand side by side. */
+  twoLists: 900,
   wideColumn: 1120,
 } as const;

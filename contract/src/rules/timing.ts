@@ -10,6 +10,7 @@ export const SLOT_MINUTES = 20;
 export const HOLD_MINUTES = 10;
 export const JOIN_OPENS_MINUTES = 10;
 export const GRACE_MINUTES = 15;
+export const RING_SECONDS = 45;
 export const FREE_CANCELLATION_HOURS = 24;
 const REMINDER_HOURS = 24;
 

@@ -1,4 +1,4 @@
-import type { EventOf } from '@hemstund/contract';
+import { RING_SECONDS, type EventOf } from '@hemstund/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, lte } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -9,8 +9,6 @@ import { Refusal } from '../http/refusal';
 import { publish } from '../realtime/publish';
 import { lockVisit, moveVisit, peopleOf, updateVisit } from '../visits/moveVisit';
 import { announceRoom } from './announce';
-
-const RING_SECONDS = 45;
 
 export const ringEndsAt = (now: Date): Date => addSeconds(now, RING_SECONDS);
 

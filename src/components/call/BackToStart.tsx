@@ -10,6 +10,10 @@ export function BackToStart({ kind }: Pick<ComponentProps<typeof Button>, 'kind'
   const navigation = useNavigation();
   const screen = useUser().role === 'patient' ? 'Home' : 'MyDay';
   return (
-    <Button kind={kind} label={t(`call.backTo.${screen}`)} onPress={() => navigation.navigate('Tabs', { screen }, { pop: true })} />
+    <Button
+      kind={kind}
+      label={t(`call.backTo.${screen}`)}
+      onPress={() => navigation.navigate('Tabs', { screen }, { pop: true })}
+    />
   );
 }

@@ -9,9 +9,17 @@ export function CallBackdrop({ picture, children }: PropsWithChildren<{ picture?
   const colors = useColors();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
-    <LinearGradient colors={[colors.headerFrom, colors.page]} style={[styles.ground, { backgroundColor: colors.page }]}>
+    <LinearGradient
+      colors={[colors.headerFrom, colors.page]}
+      style={[styles.ground, { backgroundColor: colors.page }]}
+    >
       {picture}
-      <View style={[styles.content, { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }]}>
+      <View
+        style={[
+          styles.content,
+          { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left },
+        ]}
+      >
         {children}
       </View>
     </LinearGradient>

@@ -1,5 +1,14 @@
 import { View } from 'react-native';
-import { cx, FRAME_TEXT_SCALE, radius, size, space, themedStyles, useColors, type IconName } from '../../theme';
+import {
+  cx,
+  FRAME_TEXT_SCALE,
+  radius,
+  size,
+  space,
+  themedStyles,
+  useColors,
+  type IconName,
+} from '../../theme';
 import { Icon, Text, Touchable } from '../common';
 
 interface Props {
@@ -19,7 +28,11 @@ export function CallControl({ icon, label, spokenLabel = label, off, hangsUp, ..
   const colors = useColors();
   const ink = off ? colors.page : colors.onDanger;
   return (
-    <Touchable {...props} aria-label={spokenLabel} style={cx(styles, 'control', { disabled: props.disabled })}>
+    <Touchable
+      {...props}
+      aria-label={spokenLabel}
+      style={cx(styles, 'control', { disabled: props.disabled })}
+    >
       <View style={cx(styles, 'disc', { off, hangsUp })}>
         <Icon name={icon} color={ink} size={size.iconLarge} />
       </View>
@@ -31,7 +44,13 @@ export function CallControl({ icon, label, spokenLabel = label, off, hangsUp, ..
 }
 
 const useStyles = themedStyles((colors) => ({
-  control: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.xs, borderRadius: radius.card },
+  control: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
   disabled: { opacity: 0.45 },
   disc: {
     width: size.callControl,

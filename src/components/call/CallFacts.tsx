@@ -44,7 +44,13 @@ function Timer({ since }: { since: string }) {
   const styles = useStyles();
   const now = useNow(SECOND_MS);
   return (
-    <Text role="timer" variant="secondary" tone="neutral" style={styles.timer} maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+    <Text
+      role="timer"
+      variant="secondary"
+      tone="neutral"
+      style={styles.timer}
+      maxFontSizeMultiplier={FRAME_TEXT_SCALE}
+    >
       {formatMinutesAndSeconds(now.getTime() - Date.parse(since))}
     </Text>
   );
@@ -58,7 +64,10 @@ function SignalBars({ bars, tone }: (typeof SIGNAL)[Quality]) {
       {[1, 2, 3].map((bar) => (
         <View
           key={bar}
-          style={[styles.bar, { height: bar * size.track, backgroundColor: bar <= bars ? tones[tone].ink : outline }]}
+          style={[
+            styles.bar,
+            { height: bar * size.track, backgroundColor: bar <= bars ? tones[tone].ink : outline },
+          ]}
         />
       ))}
     </View>

@@ -20,7 +20,11 @@ export function CallLabels({ name }: { name: string }) {
       { shown: phase === 'ringing', icon: 'phone-call', text: t('call.phase.ringing') },
       { shown: phase === 'connecting', icon: 'loader', text: t('call.phase.connecting') },
       { shown: live && soundOnly, icon: 'headphones', text: t('call.video.soundOnly') },
-      { shown: live && other.cameraOff && !soundOnly, icon: 'video-off', text: t('call.video.otherOff', { name }) },
+      {
+        shown: live && other.cameraOff && !soundOnly,
+        icon: 'video-off',
+        text: t('call.video.otherOff', { name }),
+      },
       { shown: live && other.muted, icon: 'mic-off', text: t('call.video.otherMuted', { name }) },
       { shown: microphone.off, icon: 'mic-off', text: t('call.video.ownMuted') },
     ] as const

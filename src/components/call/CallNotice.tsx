@@ -21,9 +21,17 @@ export function CallNotice({ name, title, text, ringing = false, children }: Pro
       <CallBackdrop>
         <ScrollView contentContainerStyle={styles.column}>
           <View style={styles.news}>
-            <Halo breathing={ringing}>{name ? <Initials hero name={name} /> : <IconTile hero icon="video" />}</Halo>
+            <Halo breathing={ringing}>
+              {name ? <Initials hero name={name} /> : <IconTile hero icon="video" />}
+            </Halo>
             <View role="alert" aria-live="assertive" style={styles.words}>
-              <Text variant="title" role="heading" aria-level={1} centered maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+              <Text
+                variant="title"
+                role="heading"
+                aria-level={1}
+                centered
+                maxFontSizeMultiplier={FRAME_TEXT_SCALE}
+              >
                 {title}
               </Text>
               <Text tone="neutral" centered>
@@ -39,7 +47,14 @@ export function CallNotice({ name, title, text, ringing = false, children }: Pro
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, width: '100%', maxWidth: size.dialog, alignSelf: 'center', gap: space.md, padding: space.md },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: size.dialog,
+    alignSelf: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
   news: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
   words: { gap: space.sm },
 });

@@ -14,7 +14,12 @@ export function CallTrouble() {
 
   if (phase === 'reconnecting') {
     return (
-      <Advice icon="refresh-cw" tone="warning" title={t('call.phase.reconnecting')} text={t('call.phase.reconnectingText')} />
+      <Advice
+        icon="refresh-cw"
+        tone="warning"
+        title={t('call.phase.reconnecting')}
+        text={t('call.phase.reconnectingText')}
+      />
     );
   }
   if (phase === 'lost') {
@@ -26,9 +31,19 @@ export function CallTrouble() {
   }
   if (!staysPoor || keepsVideo) return null;
   return (
-    <Advice icon="headphones" tone="warning" title={t('call.soundOnly.title')} text={t('call.soundOnly.text')}>
+    <Advice
+      icon="headphones"
+      tone="warning"
+      title={t('call.soundOnly.title')}
+      text={t('call.soundOnly.text')}
+    >
       <Button compact label={t('call.soundOnly.accept')} onPress={() => room.choose({ soundOnly: true })} />
-      <Button compact kind="secondary" label={t('call.soundOnly.decline')} onPress={() => setKeepsVideo(true)} />
+      <Button
+        compact
+        kind="secondary"
+        label={t('call.soundOnly.decline')}
+        onPress={() => setKeepsVideo(true)}
+      />
     </Advice>
   );
 }

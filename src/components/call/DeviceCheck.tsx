@@ -22,7 +22,9 @@ const RESULTS = {
 export function DeviceCheck({ small }: { small?: boolean }) {
   const { t } = useTranslation();
   const online = useConnection((connection) => connection.status === 'online');
-  const camera = useRoomState(({ camera, choices }) => (choices.cameraOff || choices.soundOnly ? 'off' : camera));
+  const camera = useRoomState(({ camera, choices }) =>
+    choices.cameraOff || choices.soundOnly ? 'off' : camera,
+  );
   const microphone = useRoomState(({ microphone, choices }) =>
     microphone === 'ok' && choices.muted ? 'off' : microphone,
   );

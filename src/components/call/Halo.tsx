@@ -36,7 +36,10 @@ export function Halo({ breathing = true, children }: PropsWithChildren<{ breathi
       {RING_SCALES.map((outputRange, index) => (
         <Animated.View
           key={index}
-          style={[styles.ring, { transform: [{ scale: breath.interpolate({ inputRange: [0, 1], outputRange }) }] }]}
+          style={[
+            styles.ring,
+            { transform: [{ scale: breath.interpolate({ inputRange: [0, 1], outputRange }) }] },
+          ]}
         />
       ))}
       {children}
@@ -45,6 +48,18 @@ export function Halo({ breathing = true, children }: PropsWithChildren<{ breathi
 }
 
 const useStyles = themedStyles((colors) => ({
-  halo: { width: size.halo, height: size.halo, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', inset: 0, borderRadius: radius.round, backgroundColor: colors.primary, opacity: 0.1 },
+  halo: {
+    width: size.halo,
+    height: size.halo,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+    opacity: 0.1,
+  },
 }));

@@ -8,6 +8,7 @@ export function IntoCallButton({ disabledReason, ...button }: ComponentProps<typ
   const { t } = useTranslation();
   const microphone = useRoomState((room) => room.microphone);
   const unheard =
-    microphone !== 'ok' && t(microphone === 'checking' ? 'call.check.awaitsMicrophone' : 'call.check.needsMicrophone');
+    microphone !== 'ok' &&
+    t(microphone === 'checking' ? 'call.check.awaitsMicrophone' : 'call.check.needsMicrophone');
   return <Button {...button} needsConnection disabledReason={disabledReason || unheard} />;
 }

@@ -28,6 +28,11 @@ export function LevelMeter() {
 
 const useStyles = themedStyles((colors) => ({
   meter: { flexDirection: 'row', gap: space.xxs },
-  bar: { width: size.track, height: size.iconSmall, borderRadius: radius.round, backgroundColor: colors.rule },
+  bar: {
+    width: size.track,
+    height: size.iconSmall,
+    borderRadius: radius.round,
+    backgroundColor: colors.rule,
+  },
   lit: { backgroundColor: colors.tones.good.ink },
 }));

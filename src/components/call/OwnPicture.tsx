@@ -10,7 +10,8 @@ export function OwnPicture({ absent, small }: { absent: string; small?: boolean 
   const { t } = useTranslation();
   const stream = useRoomState((room) => room.localStream);
   const mirrored = useRoomState((room) => room.choices.facing === 'user');
-  if (stream) return <VideoView stream={stream} whose="own" label={t('call.video.own')} mirrored={mirrored} />;
+  if (stream)
+    return <VideoView stream={stream} whose="own" label={t('call.video.own')} mirrored={mirrored} />;
 
   return (
     <View style={styles.absent}>

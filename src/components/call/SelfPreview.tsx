@@ -30,7 +30,9 @@ export function SelfPreview({ small }: { small?: boolean }) {
     <View style={[styles.preview, { minHeight }]}>
       <OwnPicture absent={t(absent)} />
       <View style={styles.foot}>
-        <View style={styles.privacy}>{filming && <VideoLabel icon="eye-off" text={t('call.check.private')} />}</View>
+        <View style={styles.privacy}>
+          {filming && <VideoLabel icon="eye-off" text={t('call.check.private')} />}
+        </View>
         {Object.entries(switches).map(([device, { off, ...button }]) => (
           <View key={device} style={cx(styles, 'disc', { off })}>
             <IconButton {...button} color={off ? colors.page : colors.text} />

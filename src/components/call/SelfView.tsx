@@ -14,7 +14,9 @@ export function SelfView() {
   const short = Math.min(Math.min(width, height) * SHARE_OF_SHORT_SIDE, size.selfView);
   const long = short * ASPECT;
   return (
-    <View style={[styles.frame, width > height ? { width: long, height: short } : { width: short, height: long }]}>
+    <View
+      style={[styles.frame, width > height ? { width: long, height: short } : { width: short, height: long }]}
+    >
       <OwnPicture small absent={t('call.video.ownOff')} />
     </View>
   );

@@ -65,8 +65,15 @@ function Actions({ visit, busy }: Omit<Props, 'now'>) {
     case 'in_call':
       return (
         <ButtonRow>
-          {visit.answeredAt && <Button {...named(t('specialist.close.action'))} kind="secondary" onPress={open('VisitClose')} />}
-          <Button {...named(t('visits.returnToCall'))} needsConnection icon="video" onPress={() => enterCall(visit.id)} />
+          {visit.answeredAt && (
+            <Button {...named(t('specialist.close.action'))} kind="secondary" onPress={open('VisitClose')} />
+          )}
+          <Button
+            {...named(t('visits.returnToCall'))}
+            needsConnection
+            icon="video"
+            onPress={() => enterCall(visit.id)}
+          />
         </ButtonRow>
       );
     case 'completed':

@@ -11,7 +11,11 @@ export function PatientCard({ visit, badge }: { visit: VisitSummary; badge: Reac
   const { name } = visit.patient;
   return (
     <Card>
-      <CardRow leading={<Initials name={name} />} title={name} trailing={<View aria-live="polite">{badge}</View>} />
+      <CardRow
+        leading={<Initials name={name} />}
+        title={name}
+        trailing={<View aria-live="polite">{badge}</View>}
+      />
       <PatientRecord visitId={visit.id} />
     </Card>
   );

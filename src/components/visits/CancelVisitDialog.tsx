@@ -7,6 +7,7 @@ import { serverNow } from '../../store/serverClock';
 import { showSnackbar } from '../../store/snackbar';
 import { formatPrice } from '../../utils/format';
 import { ConfirmDialog, Notice, Text } from '../common';
+import { isPaidByCard } from './visitWords';
 
 interface Props {
   visit: VisitSummary;
@@ -22,7 +23,6 @@ export function CancelVisitDialog({ visit, forClinic = false, onClose }: Props) 
   // Fixed at opening, so the terms cannot change under a finger. If they do, the server refuses and we ask again.
   const [late, setLate] = useState(() => !forClinic && cancellationTerms(visit, serverNow()) === 'late');
   const price = formatPrice(visit.priceSek);
-  const paidByCard = visit.charge?.status === 'paid' && !visit.charge.partner;
 
   // A promise, since the cancelled visit may take this dialog off the screen before a callback would run.
   const confirm = () =>
@@ -50,7 +50,7 @@ export function CancelVisitDialog({ visit, forClinic = false, onClose }: Props) 
       {late ? (
         <Notice kind="warning" text={t('visits.cancel.late', { price })} />
       ) : (
-        <Text>{t(paidByCard ? 'visits.cancel.refunded' : 'visits.cancel.free', { price })}</Text>
+        <Text>{t(isPaidByCard(visit) ? 'visits.cancel.refunded' : 'visits.cancel.free', { price })}</Text>
       )}
     </ConfirmDialog>
   );

@@ -9,6 +9,8 @@ export function chargeText({ charge }: VisitSummary) {
   return i18n.t(charge.status === 'paid' ? 'visits.charge.paid' : 'visits.charge.unpaid', { price });
 }
 
+export const isPaidByCard = ({ charge }: VisitSummary) => charge?.status === 'paid' && !charge.partner;
+
 export const refundText = ({ refund, priceSek }: VisitSummary) =>
   refund && i18n.t(`visits.refund.${refund}`, { price: formatPrice(priceSek) });
 

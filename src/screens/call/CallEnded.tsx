@@ -20,7 +20,8 @@ export function CallEnded({ visit }: { visit: VisitSummary }) {
   const cause = useRoomState((room) => room.endCause);
   if (!cause) return null;
   // The room hears of it a moment before the visit has been fetched again.
-  if (cause === 'completed' || cause === 'cancelled') return <VisitOver visit={{ ...visit, status: cause }} />;
+  if (cause === 'completed' || cause === 'cancelled')
+    return <VisitOver visit={{ ...visit, status: cause }} />;
 
   const unanswered = isSpecialist ? 'callAgain' : 'waitAgain';
   const again = visit.answeredAt ? 'return' : unanswered;

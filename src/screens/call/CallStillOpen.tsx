@@ -17,10 +17,17 @@ export function CallStillOpen({ visit }: { visit: VisitSummary }) {
   return (
     <Screen
       title={t('call.title')}
-      footer={<IntoCallButton icon="video" label={t('visits.returnToCall')} onPress={() => enterCall(visit.id)} />}
+      footer={
+        <IntoCallButton icon="video" label={t('visits.returnToCall')} onPress={() => enterCall(visit.id)} />
+      }
     >
       <DeviceProblem />
-      <Advice icon="phone-call" tone="good" title={t('call.stillOpen.title', { name })} text={t('call.stillOpen.text')} />
+      <Advice
+        icon="phone-call"
+        tone="good"
+        title={t('call.stillOpen.title', { name })}
+        text={t('call.stillOpen.text')}
+      />
       <DeviceCheck />
     </Screen>
   );

@@ -29,7 +29,9 @@ export function MeetingScreen({ route }: StackProps<'Meeting'>) {
 
   if (!visit) {
     return (
-      <Screen title={t('call.title')}>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}</Screen>
+      <Screen title={t('call.title')}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+      </Screen>
     );
   }
   if (isFinished(visit.status) || visit.status === 'pending_payment') return <VisitOver visit={visit} />;
@@ -49,7 +51,8 @@ function Meeting({ visit }: { visit: VisitSummary }) {
     if (isOnCall(phase)) return <VideoCall visit={visit} />;
 
     const agreed = joining || phase === 'waiting';
-    if (visit.status === 'in_call') return agreed ? <VideoCall visit={visit} /> : <CallStillOpen visit={visit} />;
+    if (visit.status === 'in_call')
+      return agreed ? <VideoCall visit={visit} /> : <CallStillOpen visit={visit} />;
     if (role === 'specialist') return <BeforeCalling visit={visit} />;
     if (!visit.scheduledAt) return <WaitingRoom visit={visit} />;
     if (visit.status === 'ready' && (agreed || !visit.missedCallAt)) return <WaitingForCall visit={visit} />;

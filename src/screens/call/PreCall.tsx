@@ -1,4 +1,11 @@
-import { canJoin, clinicDayOf, JOIN_OPENS_MINUTES, joinOpensAt, SECOND_MS, type VisitSummary } from '@hemstund/contract';
+import {
+  canJoin,
+  clinicDayOf,
+  JOIN_OPENS_MINUTES,
+  joinOpensAt,
+  SECOND_MS,
+  type VisitSummary,
+} from '@hemstund/contract';
 import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 import { DeviceCheck } from '../../components/call/DeviceCheck';
@@ -30,7 +37,13 @@ export function PreCall({ visit, start }: Props) {
       subtitle={formatDayAndTime(start, now)}
       footer={<ReadyButton visit={visit} start={start} now={now} />}
     >
-      {urgency && <Notice kind="warning" title={t(`call.preCall.${urgency}`, { name })} text={t('call.preCall.tapNow')} />}
+      {urgency && (
+        <Notice
+          kind="warning"
+          title={t(`call.preCall.${urgency}`, { name })}
+          text={t('call.preCall.tapNow')}
+        />
+      )}
       <DeviceProblem />
       <PlaceTip />
       <DeviceCheck />
@@ -59,7 +72,14 @@ function ReadyButton({ visit, start, now }: Props & { now: Date }) {
     <>
       <ErrorNotice error={ready.error} />
       {prompt && (
-        <Text role="alert" aria-live="polite" variant="label" tone="forward" centered maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="label"
+          tone="forward"
+          centered
+          maxFontSizeMultiplier={FRAME_TEXT_SCALE}
+        >
           {prompt}
         </Text>
       )}

@@ -15,10 +15,18 @@ function outcomeOf(visit: VisitSummary, role: Role): ComponentProps<typeof Empty
   if (status === 'pending_payment') return { icon: 'credit-card', title: t('call.over.unpaid') };
   if (status === 'no_show') return { icon: 'phone-missed', tone: 'warning', title: t('call.over.missed') };
   if (status === 'completed') {
-    const thanks = { title: t('call.over.thanks'), text: t('call.over.readNote', { name: visit.specialist?.name }) };
-    return { icon: 'check', tone: 'good', ...(role === 'patient' ? thanks : { title: t('call.over.closed') }) };
+    const thanks = {
+      title: t('call.over.thanks'),
+      text: t('call.over.readNote', { name: visit.specialist?.name }),
+    };
+    return {
+      icon: 'check',
+      tone: 'good',
+      ...(role === 'patient' ? thanks : { title: t('call.over.closed') }),
+    };
   }
-  if (!visit.scheduledAt && cancelCause === 'patient') return { icon: 'log-out', title: t('dropIn.leave.done') };
+  if (!visit.scheduledAt && cancelCause === 'patient')
+    return { icon: 'log-out', title: t('dropIn.leave.done') };
   return {
     icon: 'x-circle',
     tone: 'warning',

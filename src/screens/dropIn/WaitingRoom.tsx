@@ -5,7 +5,15 @@ import { DeviceCheck } from '../../components/call/DeviceCheck';
 import { DeviceProblem } from '../../components/call/DeviceProblem';
 import { PlaceTip } from '../../components/call/PlaceTip';
 import { WaitingStatus } from '../../components/call/WaitingStatus';
-import { Button, ConfirmDialog, EmergencyNotice, Notice, QueryView, Screen, Text } from '../../components/common';
+import {
+  Button,
+  ConfirmDialog,
+  EmergencyNotice,
+  Notice,
+  QueryView,
+  Screen,
+  Text,
+} from '../../components/common';
 import { isPaidByCard } from '../../components/visits/visitWords';
 import { useQueuePlace, useStandBy } from '../../hooks/useMeeting';
 import { useCancelVisit } from '../../hooks/visits';
@@ -19,7 +27,11 @@ export function WaitingRoom({ visit }: { visit: VisitSummary }) {
   useStandBy();
 
   return (
-    <Screen title={t('dropIn.title')} subtitle={specialtyName(visit.specialty)} footer={<LeaveQueue visit={visit} />}>
+    <Screen
+      title={t('dropIn.title')}
+      subtitle={specialtyName(visit.specialty)}
+      footer={<LeaveQueue visit={visit} />}
+    >
       {offline && <Notice text={t('dropIn.keepsPlace')} />}
       <DeviceProblem />
       <QueryView query={queuePlace}>
@@ -52,7 +64,13 @@ function LeaveQueue({ visit }: { visit: VisitSummary }) {
 
   return (
     <>
-      <Button needsConnection kind="secondary" icon="log-out" label={t('dropIn.leave.action')} onPress={() => setAsking(true)} />
+      <Button
+        needsConnection
+        kind="secondary"
+        icon="log-out"
+        label={t('dropIn.leave.action')}
+        onPress={() => setAsking(true)}
+      />
       <ConfirmDialog
         danger
         needsConnection

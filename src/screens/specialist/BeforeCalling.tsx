@@ -39,7 +39,9 @@ export function BeforeCalling({ visit }: { visit: VisitSummary }) {
         label={t('specialist.callPatient')}
         busy={isPending || wantsToCall}
         disabledReason={
-          visit.status === 'ready' ? presence?.specialistBusy && t('errors.specialist_busy') : t('specialist.awaitsReady')
+          visit.status === 'ready'
+            ? presence?.specialistBusy && t('errors.specialist_busy')
+            : t('specialist.awaitsReady')
         }
         onPress={() => ring({ params: { id } })}
       />
@@ -47,9 +49,16 @@ export function BeforeCalling({ visit }: { visit: VisitSummary }) {
   );
 
   return (
-    <Screen title={t(`visits.kind.${visit.kind}`)} subtitle={formatDayAndTime(shownStart(visit), now)} footer={footer}>
+    <Screen
+      title={t(`visits.kind.${visit.kind}`)}
+      subtitle={formatDayAndTime(shownStart(visit), now)}
+      footer={footer}
+    >
       <DeviceProblem />
-      <PatientCard visit={visit} badge={<PresenceBadge visit={visit} present={presence?.patientPresent} now={now} />} />
+      <PatientCard
+        visit={visit}
+        badge={<PresenceBadge visit={visit} present={presence?.patientPresent} now={now} />}
+      />
       <DeviceCheck small />
     </Screen>
   );

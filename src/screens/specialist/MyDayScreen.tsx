@@ -3,7 +3,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EmptyState, Heading, IconButton, QueryView, Screen, SegmentedControl } from '../../components/common';
+import {
+  EmptyState,
+  Heading,
+  IconButton,
+  QueryView,
+  Screen,
+  SegmentedControl,
+} from '../../components/common';
 import { DayVisitCard } from '../../components/specialist/DayVisitCard';
 import { DeviceCheckDialog } from '../../components/specialist/DeviceCheckDialog';
 import { DropInPanel } from '../../components/specialist/DropInPanel';
@@ -20,13 +27,19 @@ export function MyDayScreen() {
   const choice = useDayChoice();
   const busy = useMyDay(choice.today).data?.some((visit) => visit.status === 'in_call') ?? false;
   const waiting = useQueue().data?.length;
-  const sideBySide = useWindowDimensions().width >= size.twoColumns;
+  const sideBySide = useWindowDimensions().width >= size.twoLists;
   const [part, setPart] = useState<'visits' | 'queue'>('visits');
   const visits = <DayVisits choice={choice} busy={busy} />;
   const queue = <DropInPanel busy={busy} />;
 
   return (
-    <Screen root wide title={t('specialist.day.title')} subtitle={formatLongDay(choice.today)} headerAction={<DeviceCheckButton />}>
+    <Screen
+      root
+      wide
+      title={t('specialist.day.title')}
+      subtitle={formatLongDay(choice.today)}
+      headerAction={<DeviceCheckButton />}
+    >
       {sideBySide ? (
         <View style={styles.columns}>
           <View style={styles.visits}>{visits}</View>
@@ -41,7 +54,10 @@ export function MyDayScreen() {
             label={t('specialist.day.title')}
             options={[
               { value: 'visits', label: t('specialist.day.visits') },
-              { value: 'queue', label: t(waiting ? 'specialist.queue.titleWithCount' : 'specialist.queue.title', { waiting }) },
+              {
+                value: 'queue',
+                label: t(waiting ? 'specialist.queue.titleWithCount' : 'specialist.queue.title', { waiting }),
+              },
             ]}
             value={part}
             onChange={setPart}
@@ -57,13 +73,19 @@ function DayVisits({ choice, busy }: { choice: DayChoice; busy: boolean }) {
   const { t } = useTranslation();
   const now = useNow(10 * SECOND_MS);
   const day = useMyDay(choice.day);
-  const empty = <EmptyState icon="coffee" title={t('specialist.day.emptyTitle')} text={t('specialist.day.emptyText')} />;
+  const empty = (
+    <EmptyState icon="coffee" title={t('specialist.day.emptyTitle')} text={t('specialist.day.emptyText')} />
+  );
 
   return (
     <>
       <WeekStrip {...choice} />
       <QueryView query={day} empty={empty}>
-        {(visits) => inWorkingOrder(visits).map((visit) => <DayVisitCard key={visit.id} visit={visit} now={now} busy={busy} />)}
+        {(visits) =>
+          inWorkingOrder(visits).map((visit) => (
+            <DayVisitCard key={visit.id} visit={visit} now={now} busy={busy} />
+          ))
+        }
       </QueryView>
     </>
   );
@@ -84,7 +106,12 @@ function DeviceCheckButton() {
 
   return (
     <>
-      <IconButton icon="video" label={t('call.check.title')} color={colors.onHeader} onPress={() => setChecking(true)} />
+      <IconButton
+        icon="video"
+        label={t('call.check.title')}
+        color={colors.onHeader}
+        onPress={() => setChecking(true)}
+      />
       {checking && <DeviceCheckDialog onClose={() => setChecking(false)} />}
     </>
   );

@@ -16,7 +16,10 @@ export function NoteForm({ visit, begun }: { visit: VisitSummary; begun: NoteDra
   const enterCall = useEnterCall();
   const close = useCloseVisit();
   const { save } = useNoteDraft(visit.id);
-  const { control, handleSubmit, subscribe } = useForm({ resolver: zodResolver(closeVisitForm), defaultValues: begun });
+  const { control, handleSubmit, subscribe } = useForm({
+    resolver: zodResolver(closeVisitForm),
+    defaultValues: begun,
+  });
   useEffect(() => subscribe({ formState: { values: true }, callback: ({ values }) => save(values) }));
 
   const underWay = visit.status === 'in_call' && visit.answeredAt !== null;
@@ -28,7 +31,10 @@ export function NoteForm({ visit, begun }: { visit: VisitSummary; begun: NoteDra
         icon="check"
         label={t('specialist.close.confirm')}
         busy={close.isPending}
-        disabledReason={!underWay && t(isFinished(visit.status) ? 'specialist.close.alreadyOver' : 'specialist.close.notUnderWay')}
+        disabledReason={
+          !underWay &&
+          t(isFinished(visit.status) ? 'specialist.close.alreadyOver' : 'specialist.close.notUnderWay')
+        }
         onPress={handleSubmit((body) => close.mutate({ params: { id: visit.id }, body }))}
       />
     </>
@@ -60,7 +66,13 @@ export function NoteForm({ visit, begun }: { visit: VisitSummary; begun: NoteDra
         />
       </Card>
       {underWay && (
-        <Button needsConnection kind="text" icon="video" label={t('visits.returnToCall')} onPress={() => enterCall(visit.id)} />
+        <Button
+          needsConnection
+          kind="text"
+          icon="video"
+          label={t('visits.returnToCall')}
+          onPress={() => enterCall(visit.id)}
+        />
       )}
     </Screen>
   );

@@ -77,10 +77,12 @@ export const call = {
         text: 'Close other apps that use the camera. Without it you are only heard.',
       },
     },
-    both: { denied: {
-      title: 'Allow the camera and the microphone',
-      text: "Hemstund needs them so that you can be seen and heard. The call can't start without the microphone.",
-    } },
+    both: {
+      denied: {
+        title: 'Allow the camera and the microphone',
+        text: "Hemstund needs them so that you can be seen and heard. The call can't start without the microphone.",
+      },
+    },
   },
   settings: {
     open: 'Open settings',
@@ -92,8 +94,16 @@ export const call = {
   incoming: {
     label: 'Incoming call',
     decline: 'Not now',
-    ringing: { title: '{{name}} is calling', text: 'You are seen and heard as soon as you answer.', accept: 'Answer' },
-    missed: { title: 'You missed a call from {{name}}', text: 'The visit still stands, so you can go there now.', accept: 'Go to meeting' },
+    ringing: {
+      title: '{{name}} is calling',
+      text: 'You are seen and heard as soon as you answer.',
+      accept: 'Answer',
+    },
+    missed: {
+      title: 'You missed a call from {{name}}',
+      text: 'The visit still stands, so you can go there now.',
+      accept: 'Go to meeting',
+    },
   },
   video: {
     own: 'Your camera',
@@ -141,9 +151,15 @@ export const call = {
   },
   wayBack: {
     return: { text: 'You can return to the call until the visit is closed.', action: 'Return to the call' },
-    takeBack: { text: 'You joined on another device or in another tab, so the camera is off here.', action: 'Continue here instead' },
+    takeBack: {
+      text: 'You joined on another device or in another tab, so the camera is off here.',
+      action: 'Continue here instead',
+    },
     callAgain: { text: 'The visit stays in My day. You can try again now or later.', action: 'Call again' },
-    waitAgain: { text: 'The visit still stands. Go back, so that your specialist can call again.', action: 'Wait for a new call' },
+    waitAgain: {
+      text: 'The visit still stands. Go back, so that your specialist can call again.',
+      action: 'Wait for a new call',
+    },
   },
   over: {
     thanks: 'Thank you for your visit',

@@ -79,10 +79,12 @@ export const call: typeof english = {
         text: 'Stäng andra appar som använder kameran. Utan den hörs du, men syns inte.',
       },
     },
-    both: { denied: {
-      title: 'Tillåt kameran och mikrofonen',
-      text: 'Hemstund behöver dem för att du ska synas och höras. Samtalet kan inte starta utan mikrofonen.',
-    } },
+    both: {
+      denied: {
+        title: 'Tillåt kameran och mikrofonen',
+        text: 'Hemstund behöver dem för att du ska synas och höras. Samtalet kan inte starta utan mikrofonen.',
+      },
+    },
   },
   settings: {
     open: 'Öppna inställningar',
@@ -95,7 +97,11 @@ export const call: typeof english = {
     label: 'Inkommande samtal',
     decline: 'Inte nu',
     ringing: { title: '{{name}} ringer', text: 'Du syns och hörs så snart du svarar.', accept: 'Svara' },
-    missed: { title: 'Du missade ett samtal från {{name}}', text: 'Besöket gäller fortfarande, så du kan gå dit nu.', accept: 'Gå till mötet' },
+    missed: {
+      title: 'Du missade ett samtal från {{name}}',
+      text: 'Besöket gäller fortfarande, så du kan gå dit nu.',
+      accept: 'Gå till mötet',
+    },
   },
   video: {
     own: 'Din kamera',
@@ -142,10 +148,22 @@ export const call: typeof english = {
     refused: 'Vi kunde inte koppla fram dig',
   },
   wayBack: {
-    return: { text: 'Du kan gå tillbaka till samtalet tills besöket är avslutat.', action: 'Tillbaka till samtalet' },
-    takeBack: { text: 'Du anslöt på en annan enhet eller i en annan flik, så kameran är avstängd här.', action: 'Fortsätt här i stället' },
-    callAgain: { text: 'Besöket ligger kvar i Min dag. Du kan försöka igen nu eller senare.', action: 'Ring igen' },
-    waitAgain: { text: 'Besöket gäller fortfarande. Gå tillbaka, så kan din specialist ringa igen.', action: 'Vänta på ett nytt samtal' },
+    return: {
+      text: 'Du kan gå tillbaka till samtalet tills besöket är avslutat.',
+      action: 'Tillbaka till samtalet',
+    },
+    takeBack: {
+      text: 'Du anslöt på en annan enhet eller i en annan flik, så kameran är avstängd här.',
+      action: 'Fortsätt här i stället',
+    },
+    callAgain: {
+      text: 'Besöket ligger kvar i Min dag. Du kan försöka igen nu eller senare.',
+      action: 'Ring igen',
+    },
+    waitAgain: {
+      text: 'Besöket gäller fortfarande. Gå tillbaka, så kan din specialist ringa igen.',
+      action: 'Vänta på ett nytt samtal',
+    },
   },
   over: {
     thanks: 'Tack för ditt besök',

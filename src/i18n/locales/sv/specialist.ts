@@ -33,7 +33,7 @@ export const specialist: typeof english = {
     followUpHint: 'En koordinator får i uppgift att boka det.',
     confirm: 'Spara och avsluta besöket',
     done: 'Besöket är avslutat.',
-    alreadyOver: "Besöket har avbokats och kan därför inte avslutas.",
+    alreadyOver: 'Besöket har avbokats och kan därför inte avslutas.',
     notUnderWay: 'Bara ett besök där samtalet har besvarats kan avslutas.',
   },
 };

@@ -1,5 +1,6 @@
 import type { MessageDraft } from '@hemstund/contract';
 import { useEffect } from 'react';
+import type { UseFormSubscribe } from 'react-hook-form';
 import { onSessionEnd } from '../store/session';
 
 type Draft = Partial<MessageDraft & { subject: string }>;
@@ -9,9 +10,10 @@ onSessionEnd(() => drafts.clear());
 
 export const keptDraft = (key: string) => drafts.get(key);
 
-/** Keeps what is being written for the rest of the session, so that leaving the screen loses nothing. */
-export function useKeptDraft(key: string, draft: Draft): void {
-  useEffect(() => void drafts.set(key, draft), [key, draft]);
+/** Keeps what a form holds for the rest of the session, so that leaving the screen loses nothing. */
+export function useKeptDraft<Values extends Draft>(key: string, subscribe: UseFormSubscribe<Values>): void {
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => drafts.set(key, values) }),
+    [key, subscribe],
+  );
 }
-
-export const forgetDraft = (key: string) => drafts.delete(key);

@@ -1,6 +1,7 @@
 import type { User } from '@hemstund/contract';
 import { stopAll } from '../utils/stopAll';
 import { lockIfIdle, watchActivity } from './activity';
+import { startOutbox } from './outbox/sender';
 import { createQueryClient } from './queries/client';
 import { keepFresh } from './queries/keepFresh';
 import { keepVisitCopy, restoreVisitCopy } from './queries/visitCopy';
@@ -15,6 +16,7 @@ export async function openAccount(token: string, { id, role }: User) {
   function run(): () => void {
     const stops = [keepFresh(client), socket.open(token), watchActivity()];
     if (hasVisitCopy) stops.push(keepVisitCopy(client, id));
+    if (role !== 'specialist') stops.push(startOutbox(client, id));
     return stopAll(...stops);
   }
 

@@ -1,7 +1,7 @@
 import { countCharacters, MESSAGE_MAX_CHARACTERS, type MessageDraft } from '@hemstund/contract';
 import { messageDraft } from '@hemstund/contract/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 import { useAttachments } from '../../hooks/useAttachments';
@@ -53,19 +53,21 @@ export function Composer({ thread }: { thread: Destination }) {
 
 function useReplyForm(thread: Destination) {
   const { send } = useOutboxActions();
-  const { control, formState, handleSubmit, reset, setError } = useForm({
+  const { control, formState, handleSubmit, reset, setError, subscribe } = useForm({
     resolver: zodResolver(messageDraft),
     defaultValues: { ...BLANK, ...keptDraft(thread.id) },
   });
   const body = useController({ control, name: 'body' }).field;
   const attachments = useAttachments(useController({ control, name: 'photos' }).field);
-  useKeptDraft(thread.id, useWatch({ control }));
+  useKeptDraft(thread.id, subscribe);
 
   function clear() {
     reset(BLANK);
     attachments.clearNotice();
   }
-  const onPress = handleSubmit((draft) => send(thread, draft).then(clear, () => setError('root', {})));
+  const onPress = handleSubmit((draft) =>
+    send(thread, draft).then(clear, () => setError('root', { type: 'notSaved' })),
+  );
   const submit = { onPress, disabled: formState.isSubmitting || attachments.busy };
   return { body, attachments, submit, notSaved: Boolean(formState.errors.root) };
 }

@@ -33,7 +33,6 @@ export const messages = {
   },
   photos: {
     add: 'Add photos',
-    limit: 'Up to {{limit}} photos.',
     full: 'A message takes up to {{limit}} photos. Send the rest in the next one.',
     name: 'Photo {{number}}',
     open: 'Open photo {{number}}',

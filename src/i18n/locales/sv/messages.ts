@@ -35,7 +35,6 @@ export const messages: typeof english = {
   },
   photos: {
     add: 'Lägg till bilder',
-    limit: 'Högst {{limit}} bilder.',
     full: 'Ett meddelande rymmer högst {{limit}} bilder. Skicka resten i nästa.',
     name: 'Bild {{number}}',
     open: 'Öppna bild {{number}}',

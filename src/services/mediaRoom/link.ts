@@ -60,7 +60,11 @@ export class Link {
     this.inTurn(async () => {
       if (signal.kind === 'candidate') {
         // Everything is bundled on the first media section.
-        return this.connection.addIceCandidate({ candidate: signal.candidate, sdpMLineIndex: 0 });
+        return this.connection.addIceCandidate({
+          candidate: signal.candidate,
+          sdpMid: '0',
+          sdpMLineIndex: 0,
+        });
       }
       await this.connection.setRemoteDescription({ type: signal.kind, sdp: signal.sdp });
       if (signal.kind === 'answer') return;

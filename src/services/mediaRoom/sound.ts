@@ -1,3 +1,4 @@
+import { Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import type { Speaker } from './types';
 
@@ -10,7 +11,12 @@ export function openSpeaker(): Speaker {
   return { close: () => InCallManager.stop() };
 }
 
-export function ring(): () => void {
+export function startRinging(microphoneIsOpen: boolean): () => void {
+  // On iOS the ringtone takes over the audio session and then shuts it, which would cut the microphone off.
+  if (microphoneIsOpen) {
+    Vibration.vibrate(VIBRATION_MS);
+    return () => Vibration.cancel();
+  }
   InCallManager.startRingtone('_DEFAULT_', VIBRATION_MS, 'default', UNTIL_STOPPED);
   return () => InCallManager.stopRingtone();
 }

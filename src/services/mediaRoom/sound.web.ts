@@ -22,7 +22,7 @@ export function openSpeaker(): Speaker {
   };
 }
 
-export function ring(): () => void {
+export const startRinging: (microphoneIsOpen: boolean) => () => void = () => {
   const context = new AudioContext();
   chime(context);
   const timer = setInterval(chime, CHIME_EVERY_MS, context);
@@ -30,7 +30,7 @@ export function ring(): () => void {
     clearInterval(timer);
     void context.close();
   };
-}
+};
 
 function chime(context: AudioContext): void {
   CHIME_HZ.forEach((frequency, index) => {

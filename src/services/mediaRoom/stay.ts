@@ -1,5 +1,5 @@
 import { stopAll } from '../../utils/stopAll';
-import { onReturnToFront } from '../foreground';
+import { isInFront, onFrontChange, onReturnToFront } from '../foreground';
 import { socket } from '../socket';
 import { holdsDevices, isOnCall } from './callMachine';
 import { CLOSED_ROOM } from './closedRoom';
@@ -10,7 +10,7 @@ import { Seat } from './seat';
 import { openSpeaker } from './sound';
 import { UNMEASURED } from './statistics';
 import type { Choices, RoomState, Speaker } from './types';
-import type { MediaStreamTrack } from './webrtc';
+import { FILMS_IN_BACKGROUND, type MediaStreamTrack } from './webrtc';
 
 const TICK_MS = 500;
 
@@ -23,6 +23,7 @@ export class Stay {
   private choicesLoaded = false;
   private other = CLOSED_ROOM.other;
   private wantsToJoin = false;
+  private needsMeter = true;
   private speaker: Speaker | null = null;
   private meter: { track: MediaStreamTrack; stop(): void } | null = null;
   private stopListening: (() => void) | null;
@@ -58,6 +59,7 @@ export class Stay {
       () => clearInterval(timer),
       socket.subscribe((event) => this.seat.hear(event)),
       socket.hurry(),
+      onFrontChange(() => this.update()),
       // Only look: on Android, asking sends the app to the background and back, which would ask again forever.
       onReturnToFront(() => this.devices.check('look')),
     );
@@ -82,13 +84,13 @@ export class Stay {
     }
     if (isOnCall(phase)) this.sendMedia(choices);
     this.updateSpeaker(isOnCall(phase));
-    this.updateMeter(isOnCall(phase) ? null : this.devices.track('microphone'));
+    this.updateMeter();
     this.show(this.describe(choices));
   }
 
   private sendMedia({ muted, soundOnly }: Choices): void {
     const audio = this.devices.track('microphone');
-    const video = this.devices.track('camera');
+    const video = FILMS_IN_BACKGROUND || isInFront() ? this.devices.track('camera') : null;
     this.seat.link?.send({ audio, video, choices: { muted: muted || !audio, cameraOff: !video, soundOnly } });
   }
 
@@ -98,7 +100,10 @@ export class Stay {
     if (this.seat.link?.stream) this.speaker?.play?.(this.seat.link.stream);
   }
 
-  private updateMeter(track: MediaStreamTrack | null): void {
+  private updateMeter(): void {
+    // Stopping the meter is slow, so it waits until the call is well under way.
+    if (this.seat.link?.health.quality) this.needsMeter = false;
+    const track = this.needsMeter ? this.devices.track('microphone') : null;
     if (track === (this.meter?.track ?? null)) return;
     this.meter?.stop();
     this.meter = track && {

@@ -7,6 +7,8 @@ export {
   RTCPeerConnection,
 } from 'react-native-webrtc';
 
+export const FILMS_IN_BACKGROUND = false;
+
 /** On a phone `stop` only disables a track. `release` frees the device. */
 export function releaseStream(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();

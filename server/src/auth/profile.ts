@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { checkAgreement } from '../booking/agreements';
 import type { Context } from '../context';
 import { onlyRow } from '../db/database';
 import { users, type UserRow } from '../db/schema/people';
@@ -10,5 +11,11 @@ export function profileRoutes(on: OnRoute, context: Context): void {
 
   on('GET /me', ({ user }) => user);
   on('PUT /me/language', ({ user, body }) => save(user, body));
-  on('PUT /me/profile', ({ user, body }) => save(user, body));
+  on('PUT /me/profile', async ({ user, body }) => {
+    // A saved code that has since ended must not stand in the way of a new e-mail address.
+    const { agreementCode } = body;
+    if (agreementCode && agreementCode !== user.agreementCode)
+      await checkAgreement(context, user.id, agreementCode);
+    return save(user, body);
+  });
 }

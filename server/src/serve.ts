@@ -4,6 +4,7 @@ import type { Dependencies } from './context';
 
 /** Longer than any call to an outside service that a request waits for. */
 const GRACE_MS = 10_000;
+const DRAIN_CHECK_MS = 100;
 
 /** Serves requests and does the background work, until `stop` lets what is under way finish. */
 export async function serve(dependencies: Dependencies, address: { host: string; port: number }) {
@@ -12,8 +13,11 @@ export async function serve(dependencies: Dependencies, address: { host: string;
   await app.listen(address);
 
   async function stop(): Promise<void> {
+    // Fastify closes only the connections that are idle at first, and would wait for the others to time out.
+    const draining = setInterval(() => app.server.closeIdleConnections(), DRAIN_CHECK_MS);
     const impatience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await app.close();
+    clearInterval(draining);
     clearTimeout(impatience);
     await dependencies.db.$client.end();
   }

@@ -27,6 +27,7 @@ export const size = {
   photo: 88,
   /** The least room that words get beside something else, before they move to a line of their own. */
   textColumn: 140,
+  qrCode: 232,
   dialog: 420,
   column: 600,
   /** The window's width from which two lists stand side by side. */

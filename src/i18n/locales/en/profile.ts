@@ -1,1 +1,31 @@
-export const profile = {};
+export const profile = {
+  first: {
+    title: 'Welcome, {{name}}',
+    text: 'One thing before you start: where can we reach you?',
+    save: 'Save and continue',
+  },
+  roles: { patient: 'Patient', specialist: 'Specialist', coordinator: 'Coordinator' },
+  details: 'Your details',
+  personalNumber: 'Personal ID number',
+  fromEid: "From your e-ID. It can't be changed.",
+  email: 'E-mail',
+  emailHint: 'Confirmations and reminders go here.',
+  phone: 'Phone number (optional)',
+  agreementCode: 'Agreement code (optional)',
+  agreementHint: 'From an insurer or employer who pays for your visits.',
+  agreementRefused: "That code isn't valid. Check it, or leave the field empty.",
+  saved: 'Your details are saved.',
+  language: 'Language',
+  languages: { sv: 'Svenska', en: 'English' },
+  theme: 'Appearance',
+  themes: { device: 'Automatic', light: 'Light', dark: 'Dark' },
+  signOut: {
+    label: 'Sign out',
+    question: 'Sign out?',
+    unsent_one: "One message hasn't been sent yet. Signing out deletes it.",
+    unsent_other: "{{count}} messages haven't been sent yet. Signing out deletes them.",
+    onDuty: 'You are on drop-in duty. If nobody is left on duty, the patients who are waiting lose their place and are refunded.',
+    anyway: 'Sign out anyway',
+    stay: 'Stay signed in',
+  },
+};

@@ -1,1 +1,51 @@
-export const signIn = {};
+export const signIn = {
+  welcome: {
+    title: 'Meet a specialist without leaving home',
+    text: 'Book a video visit, drop in or send a message.',
+  },
+  title: 'Sign in',
+  withEid: 'Sign in with e-ID',
+  use: { this_device: 'Use e-ID on this device', other_device: 'Use e-ID on another device' },
+  timeLeft: '{{time}} left',
+  inApp: {
+    title: 'Continue in your e-ID app',
+    text: 'Confirm that it is you, then come back here.',
+    open: 'Open the e-ID app',
+  },
+  qr: {
+    label: 'QR code to scan with your e-ID app',
+    enlarge: 'Make the code larger',
+    shrink: 'Make the code smaller',
+    open: 'Open the e-ID app on your other device.',
+    choose: 'Choose to scan a QR code.',
+    aim: 'Point the camera at the whole code.',
+  },
+  steps: {
+    open_app: 'Waiting for your e-ID app',
+    searching: 'Looking for your e-ID',
+    confirm: 'Confirm in your e-ID app',
+    scan_document: 'Scan your passport or ID card in the e-ID app',
+    face_check: 'Do the face check in the e-ID app',
+    extra_check: 'Choose an extra check in the e-ID app',
+    under_way: 'Signing you in',
+  },
+  failures: {
+    cancelled: 'The sign-in was cancelled. You can try again.',
+    timed_out: 'The sign-in timed out after 3 minutes. Please try again.',
+    failed: 'The sign-in failed. Please try again.',
+    interrupted: 'The sign-in was interrupted. Please try again.',
+    already_in_progress: 'Another sign-in with your e-ID was already under way. Please try again.',
+    app_not_started: "The e-ID app didn't start. Check that it is installed, or use e-ID on another device.",
+    app_outdated: 'Your e-ID app is too old. Update it and try again.',
+    id_unusable: 'Your e-ID is blocked or too old. Use another, or get a new one from your bank.',
+    several_ids: 'There is more than one e-ID on the device. Keep only one and try again.',
+    extra_check_failed: "The extra identity check didn't go through. Try again, or use another device.",
+    unavailable: "The e-ID service isn't answering. Try again in a moment.",
+    deactivated: 'Your account has been closed. Contact the clinic if that seems wrong.',
+  },
+  ended: {
+    session_expired: 'To protect your information, you were signed out after 30 minutes of inactivity.',
+    not_signed_in: 'Your session has ended. Please sign in again.',
+    signed_out: 'You are signed out.',
+  },
+};

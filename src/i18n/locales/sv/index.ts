@@ -1,3 +1,4 @@
+import { about } from './about';
 import { app } from './app';
 import { availability } from './availability';
 import { booking } from './booking';
@@ -14,6 +15,7 @@ import { specialist } from './specialist';
 import { visits } from './visits';
 
 export const sv = {
+  about,
   app,
   availability,
   booking,

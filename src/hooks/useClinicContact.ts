@@ -1,0 +1,3 @@
+import { useApiQuery } from './useApi';
+
+export const useClinicContact = () => useApiQuery('GET /clinic');

@@ -87,6 +87,8 @@ async function fetchFromServer(path: string, init: RequestInit): Promise<Respons
   const sentAtMs = Date.now();
   const response = await fetch(config.apiUrl + path, init);
   const serverTimeMs = Number(response.headers.get(SERVER_TIME_HEADER));
+  // Sending it again would only meet the same proxy's limit.
+  if (!serverTimeMs && response.status === 413) throw new ApiError('too_large');
   if (!serverTimeMs) throw new Error("A proxy or a network's sign-in page answered in the server's place.");
   learnServerTime(serverTimeMs, Date.now() - sentAtMs);
   reportReachable(true);

@@ -1,5 +1,8 @@
+import { useSyncExternalStore } from 'react';
+import { isInFront, onFrontChange } from '../services/foreground';
 import { useApiMutation, useApiQuery } from './useApi';
 import { useAttending } from './useAttending';
+import { useUser } from './useUser';
 import { useVisitMutation } from './useVisit';
 
 export const useQueue = () => useApiQuery('GET /drop-in/queue');
@@ -12,7 +15,13 @@ export const useDuty = () => useApiQuery('GET /drop-in/duty');
 export const useSetDuty = () =>
   useApiMutation('PUT /drop-in/duty', { stale: ['GET /drop-in/duty', 'GET /drop-in/queue'] });
 
-/** Call it above all of a specialist's screens: duty keeps the session alive on every one of them. */
+export function useIsOnDuty(): boolean {
+  const enabled = useUser().role === 'specialist';
+  return useApiQuery('GET /drop-in/duty', {}, { enabled }).data?.active ?? false;
+}
+
+/** Duty keeps the session alive on every screen, for as long as the app is in front. */
 export function useAttendingOnDuty(): void {
-  useAttending(useDuty().data?.active ?? false);
+  const inFront = useSyncExternalStore(onFrontChange, isInFront);
+  useAttending(useIsOnDuty() && inFront);
 }

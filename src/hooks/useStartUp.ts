@@ -3,12 +3,15 @@ import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { watchConnection } from '../services/connection';
 import { followLanguage } from '../services/language';
+import { watchVisitLinks } from '../services/linkedVisit';
 import { usePreferences } from '../store/preferences';
 import { useServerClock } from '../store/serverClock';
 import { useSession } from '../store/session';
+import { useSignIn } from '../store/signIn';
 import { FONT_FILES } from '../theme';
+import { stopAll } from '../utils/stopAll';
 
-const SAVED_STORES = [useSession, usePreferences, useServerClock];
+const SAVED_STORES = [useSession, useSignIn, usePreferences, useServerClock];
 
 /** True once the fonts and what the device has saved are loaded. The splash stays until then. */
 export function useStartUp(): boolean {
@@ -23,7 +26,7 @@ export function useStartUp(): boolean {
   useEffect(() => {
     if (!loaded) return;
     hide();
-    return watchConnection();
+    return stopAll(watchConnection(), watchVisitLinks());
   }, [loaded]);
 
   return loaded;

@@ -12,6 +12,9 @@ import { VisitAdminScreen } from '../screens/coordinator/VisitAdminScreen';
 import { DropInScreen } from '../screens/dropIn/DropInScreen';
 import { NewThreadScreen } from '../screens/messages/NewThreadScreen';
 import { ThreadScreen } from '../screens/messages/ThreadScreen';
+import { FirstProfileScreen } from '../screens/profile/FirstProfileScreen';
+import { ContactScreen } from '../screens/signIn/ContactScreen';
+import { NoticeScreen } from '../screens/signIn/NoticeScreen';
 import { VisitCloseScreen } from '../screens/specialist/VisitCloseScreen';
 import { VisitScreen } from '../screens/visits/VisitScreen';
 import { RoleTabs } from './RoleTabs';
@@ -27,7 +30,15 @@ declare module '@react-navigation/core' {
 
 /** A role's tabs, and the screens that open above them. */
 export function RoleStack() {
-  const { role } = useUser();
+  const { role, email } = useUser();
+
+  if (role === 'patient' && !email) {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="FirstProfile" component={FirstProfileScreen} />
+      </Stack.Navigator>
+    );
+  }
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -56,6 +67,9 @@ export function RoleStack() {
       {role !== 'coordinator' && (
         <Stack.Screen name="Meeting" component={MeetingScreen} options={{ gestureEnabled: false }} />
       )}
+      <Stack.Screen name="Terms" component={NoticeScreen} />
+      <Stack.Screen name="Privacy" component={NoticeScreen} />
+      <Stack.Screen name="Contact" component={ContactScreen} />
     </Stack.Navigator>
   );
 }

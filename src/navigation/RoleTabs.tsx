@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { TabBar, tabIcon } from '../components/common';
+import { useProfileSync } from '../hooks/useProfile';
+import { useAttendingOnDuty } from '../hooks/useQueue';
 import { useUser } from '../hooks/useUser';
 import { BookForPatientScreen } from '../screens/coordinator/BookForPatientScreen';
 import { InboxScreen } from '../screens/coordinator/InboxScreen';
@@ -31,6 +33,8 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function RoleTabs() {
   const { t } = useTranslation();
   const { role } = useUser();
+  useProfileSync();
+  useAttendingOnDuty();
 
   return (
     <Tab.Navigator

@@ -1,30 +1,32 @@
 import type { User } from '@hemstund/contract';
-import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { QueryView } from '../components/common';
+import { useLoaded } from '../hooks/useLoaded';
 import { useServices } from '../hooks/useServices';
-import { openAccount } from '../services/account';
 import { useSession } from '../store/session';
+import { useSignIn } from '../store/signIn';
 import { SignedOut } from './SignedOut';
 
+// Whatever is behind Sign-in loads apart from it, which keeps the first screen quick.
+const loadSignedIn = () => import('./SignedIn');
+
 export function Root() {
+  const services = useServices();
   const token = useSession((session) => session.token);
   const user = useSession((session) => session.user);
-  return token && user ? <LoadSignedIn key={token} token={token} user={user} /> : <SignedOut />;
+  const waitingForEid = useSignIn(({ attempt }) => Boolean(attempt?.order));
+
+  useEffect(() => {
+    if (waitingForEid) void Promise.allSettled([loadSignedIn(), services.loadMediaRoom()]);
+  }, [waitingForEid, services]);
+
+  return token && user ? <SessionRoot key={token} token={token} user={user} /> : <SignedOut />;
 }
 
-/** Nothing behind Sign-in is loaded until it is needed, which keeps the first screen quick. */
-function LoadSignedIn({ token, user }: { token: string; user: User }) {
+function SessionRoot({ token, user }: { token: string; user: User }) {
   const services = useServices();
-  const parts = useQuery({
-    queryKey: ['signedIn', token],
-    queryFn: () => Promise.all([import('./SignedIn'), openAccount(token, user), services.loadMediaRoom()]),
-    staleTime: 'static',
-    gcTime: 0,
-  });
-
+  const loaded = useLoaded(token, async () => (await loadSignedIn()).prepare(token, user, services));
   return (
-    <QueryView query={parts}>
-      {([{ SignedIn }, account, room]) => <SignedIn user={user} account={account} room={room} />}
-    </QueryView>
+    <QueryView query={loaded}>{({ SignedIn, ...parts }) => <SignedIn user={user} {...parts} />}</QueryView>
   );
 }

@@ -3,21 +3,37 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { IncomingCall } from '../components/call/IncomingCall';
 import { MediaRoomContext } from '../hooks/useMediaRoom';
+import type { Services } from '../hooks/useServices';
 import { UserContext } from '../hooks/useUser';
-import type { Account } from '../services/account';
+import { openAccount, type Account } from '../services/account';
 import type { MediaRoom } from '../services/mediaRoom/types';
+import { useSignIn } from '../store/signIn';
 import { signedInLinking } from './linking';
 import { Navigation } from './Navigation';
 import { RoleStack } from './RoleStack';
 
-export function SignedIn({ user, account, room }: { user: User; account: Account; room: MediaRoom }) {
+export async function prepare(token: string, user: User, services: Services) {
+  const [account, room] = await Promise.all([openAccount(token, user), services.loadMediaRoom()]);
+  return { SignedIn, account, room };
+}
+
+const showingVisit = (visitId: string) => ({
+  routes: [{ name: 'Tabs' }, { name: 'Visit', params: { visitId } }],
+});
+
+function SignedIn({ user, account, room }: { user: User; account: Account; room: MediaRoom }) {
   useEffect(() => account.run(), [account]);
+  const linkedVisitId = useSignIn((signIn) => signIn.linkedVisitId);
 
   return (
     <UserContext value={user}>
       <QueryClientProvider client={account.client}>
         <MediaRoomContext value={room}>
-          <Navigation linking={signedInLinking}>
+          <Navigation
+            linking={signedInLinking}
+            initialState={linkedVisitId ? showingVisit(linkedVisitId) : undefined}
+            onReady={() => useSignIn.setState({ linkedVisitId: null })}
+          >
             <RoleStack />
             <IncomingCall />
           </Navigation>

@@ -7,7 +7,11 @@ const notices = { Terms: 'terms', Privacy: 'privacy', Contact: 'contact' };
 
 export const signedOutLinking: LinkingOptions<SignedOutRoutes> = {
   prefixes,
-  config: { path: 'app', initialRouteName: 'Welcome', screens: { Welcome: 'welcome', ...notices } },
+  config: {
+    path: 'app',
+    initialRouteName: 'Welcome',
+    screens: { Welcome: 'welcome', SignIn: 'sign-in', ...notices },
+  },
 };
 
 export const signedInLinking: LinkingOptions<StackRoutes> = {
@@ -29,6 +33,7 @@ export const signedInLinking: LinkingOptions<StackRoutes> = {
           Profile: 'profile',
         },
       },
+      FirstProfile: 'first-profile',
       BookSpecialty: 'book',
       BookSpecialist: 'book/specialist',
       BookTime: 'book/time',

@@ -5,12 +5,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 // Params become part of the web address, so they hold ids and nothing about anyone's health.
 type OfVisit = { visitId: string };
 
-export type SignedOutRoutes = {
-  Welcome: undefined;
-  Terms: undefined;
-  Privacy: undefined;
-  Contact: undefined;
-};
+type AboutRoutes = { Terms: undefined; Privacy: undefined; Contact: undefined };
+
+export type SignedOutRoutes = AboutRoutes & { Welcome: undefined; SignIn: undefined };
 
 export type TabRoutes = {
   Home: undefined;
@@ -24,7 +21,8 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-export type StackRoutes = Omit<SignedOutRoutes, 'Welcome'> & {
+export type StackRoutes = AboutRoutes & {
+  FirstProfile: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   BookSpecialty: undefined;
   BookSpecialist: undefined;
@@ -41,6 +39,11 @@ export type StackRoutes = Omit<SignedOutRoutes, 'Welcome'> & {
   VisitAdmin: OfVisit;
   BookForPatient: { taskId: string; visitId: string };
 };
+
+export type SignedOutProps<Name extends keyof SignedOutRoutes> = NativeStackScreenProps<
+  SignedOutRoutes,
+  Name
+>;
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS, sessionEndsAt } from '@hemstund/contract';
 import { request } from '../api/request';
 import { serverNow } from '../store/serverClock';
-import { endSession, extendSession, useSession } from '../store/session';
+import { endSession, extendSession, isSessionOver, useSession } from '../store/session';
 import { stopAll } from '../utils/stopAll';
 import { onReturnToFront } from './foreground';
 
@@ -14,16 +14,14 @@ let reportedAtMs = 0;
 let hasUnreportedTouch = false;
 let attendants = 0;
 
-const isOverdue = () => serverNow().getTime() >= useSession.getState().endsAtMs;
-
 /**
  * Ends a session that has been idle too long. The server has the last word if it answers at once,
  * since after a sleep only the device's clock, which may have been changed, says that time is up.
  */
 export async function lockIfIdle(): Promise<void> {
-  if (!useSession.getState().token || !isOverdue()) return;
+  if (!useSession.getState().token || !isSessionOver()) return;
   await request('GET /me', { timeoutMs: LAST_WORD_TIMEOUT_MS }).catch(
-    () => isOverdue() && endSession('session_expired'),
+    () => isSessionOver() && endSession('session_expired'),
   );
 }
 

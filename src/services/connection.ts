@@ -6,7 +6,7 @@ import { isOnline, reportDeviceNetwork, useConnection } from '../store/connectio
 import { distrustStopwatch } from '../store/serverClock';
 import { backoffMs } from '../utils/backoff';
 import { stopAll } from '../utils/stopAll';
-import { onReturnToFront } from './foreground';
+import { onFrontChange, onReturnToFront } from './foreground';
 
 const CHECK_TIMEOUT_MS = 8 * SECOND_MS;
 const RECHECK_MAX_MS = 4 * SECOND_MS;
@@ -30,10 +30,8 @@ export function watchConnection(): () => void {
       reportDeviceNetwork(isConnected !== false);
       void checkConnection();
     }),
-    onReturnToFront(() => {
-      distrustStopwatch();
-      void checkConnection();
-    }),
+    onFrontChange(distrustStopwatch),
+    onReturnToFront(checkConnection),
   );
 }
 

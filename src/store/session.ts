@@ -18,6 +18,9 @@ const NO_SESSION: Session = { token: null, user: null, endsAtMs: 0, endCause: nu
 
 export const useSession = createSaved('session', secretStorage, NO_SESSION);
 
+/** Also true when nobody is signed in. */
+export const isSessionOver = () => serverNow().getTime() >= useSession.getState().endsAtMs;
+
 export function beginSession(token: string, user: User): void {
   useSession.setState({ token, user, endsAtMs: sessionEndsAt(serverNow()).getTime(), endCause: null });
 }

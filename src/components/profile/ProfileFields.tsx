@@ -6,7 +6,11 @@ import { FormField } from '../common/FormField';
 import { TextField } from '../common/TextField';
 import type { useProfileForm } from './useProfileForm';
 
-export function ProfileFields({ form: { control, submit, save } }: { form: ReturnType<typeof useProfileForm> }) {
+export function ProfileFields({
+  form: { control, submit, save },
+}: {
+  form: ReturnType<typeof useProfileForm>;
+}) {
   const { t } = useTranslation();
   const { personalNumber, role } = useUser();
   const codeRefused = save.error?.code === 'agreement_invalid';
@@ -14,7 +18,12 @@ export function ProfileFields({ form: { control, submit, save } }: { form: Retur
 
   return (
     <>
-      <TextField readOnly label={t('profile.personalNumber')} hint={t('profile.fromEid')} value={formatPersonalNumber(personalNumber)} />
+      <TextField
+        readOnly
+        label={t('profile.personalNumber')}
+        hint={t('profile.fromEid')}
+        value={formatPersonalNumber(personalNumber)}
+      />
       <FormField
         {...field}
         name="email"

@@ -13,11 +13,21 @@ export function SignOutButton() {
   const [asking, setAsking] = useState(false);
   const unsent = useUnsentCount();
   const onDuty = useIsOnDuty();
-  const warning = unsent > 0 ? t('profile.signOut.unsent', { count: unsent }) : onDuty ? t('profile.signOut.onDuty') : undefined;
+  const warning =
+    unsent > 0
+      ? t('profile.signOut.unsent', { count: unsent })
+      : onDuty
+        ? t('profile.signOut.onDuty')
+        : undefined;
 
   return (
     <>
-      <Button kind="secondary" icon="log-out" label={t('profile.signOut.label')} onPress={() => (warning ? setAsking(true) : signOut(id))} />
+      <Button
+        kind="secondary"
+        icon="log-out"
+        label={t('profile.signOut.label')}
+        onPress={() => (warning ? setAsking(true) : signOut(id))}
+      />
       <ConfirmDialog
         danger
         visible={asking}

@@ -11,7 +11,13 @@ export function AboutLinks() {
   return (
     <View style={styles.links}>
       {PAGES.map((page) => (
-        <Button key={page} kind="text" compact label={t(`about.links.${page}`)} onPress={() => navigation.navigate(page)} />
+        <Button
+          key={page}
+          kind="text"
+          compact
+          label={t(`about.links.${page}`)}
+          onPress={() => navigation.navigate(page)}
+        />
       ))}
     </View>
   );

@@ -24,7 +24,14 @@ export function SignInQr({ attempt }: { attempt: Attempt }) {
           {({ default: QrCode }) =>
             qrData ? (
               <View accessible role="img" aria-label={t('signIn.qr.label')} style={styles.paper}>
-                <QrCode value={qrData} size={side} ecl="L" quietZone={space.xl} color={colors.qrInk} backgroundColor={colors.qrPaper} />
+                <QrCode
+                  value={qrData}
+                  size={side}
+                  ecl="L"
+                  quietZone={space.xl}
+                  color={colors.qrInk}
+                  backgroundColor={colors.qrPaper}
+                />
               </View>
             ) : (
               <LoadingState />

@@ -6,8 +6,22 @@ import { Icon } from '../common';
 const UNIT = space.xs;
 
 /** Width and wall height of each neighbour, counted outwards from the lit house. */
-const LEFT = [[12, 9], [15, 6], [11, 11], [14, 7], [12, 10], [15, 6]] as const;
-const RIGHT = [[14, 7], [11, 11], [15, 8], [12, 6], [11, 10], [14, 7]] as const;
+const LEFT = [
+  [12, 9],
+  [15, 6],
+  [11, 11],
+  [14, 7],
+  [12, 10],
+  [15, 6],
+] as const;
+const RIGHT = [
+  [14, 7],
+  [11, 11],
+  [15, 8],
+  [12, 6],
+  [11, 10],
+  [14, 7],
+] as const;
 
 /** A street in the evening, where one home has a video visit going. */
 export function Street() {
@@ -49,7 +63,11 @@ function Neighbours({ houses, mirrored }: { houses: typeof LEFT | typeof RIGHT; 
 
 /** A box with no content and only its lower border coloured is a triangle. */
 function Roof({ width, color }: { width: number; color: string }) {
-  const borders = { borderLeftWidth: width / 2, borderRightWidth: width / 2, borderBottomWidth: Math.round(width * 0.4) };
+  const borders = {
+    borderLeftWidth: width / 2,
+    borderRightWidth: width / 2,
+    borderBottomWidth: Math.round(width * 0.4),
+  };
   return <View style={[useStyles().roof, borders, { borderBottomColor: color }]} />;
 }
 
@@ -58,7 +76,13 @@ const useStyles = themedStyles((colors) => ({
   neighbours: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, opacity: 0.55 },
   mirrored: { flexDirection: 'row-reverse' },
   roof: { borderLeftColor: 'transparent', borderRightColor: 'transparent' },
-  wall: { flexDirection: 'row', justifyContent: 'center', gap: space.sm, paddingTop: UNIT, backgroundColor: colors.headerTrack },
+  wall: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingTop: UNIT,
+    backgroundColor: colors.headerTrack,
+  },
   window: { width: 2 * UNIT, height: 3 * UNIT, borderRadius: space.xxs, backgroundColor: colors.onHeader },
   // Overlaps the edge, so that no seam shows between the house and the page.
   home: { marginBottom: -size.rule },

@@ -19,12 +19,23 @@ export function WelcomeHero({ column }: { column: StyleProp<ViewStyle> }) {
           <View style={styles.markFrame}>
             <Mark size={size.iconHero} />
           </View>
-          <Text variant="heading" style={[styles.words, styles.name]} maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+          <Text
+            variant="heading"
+            style={[styles.words, styles.name]}
+            maxFontSizeMultiplier={FRAME_TEXT_SCALE}
+          >
             Hemstund
           </Text>
           <OtherLanguage />
         </View>
-        <Text variant="title" role="heading" aria-level={1} centered style={styles.words} maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={1}
+          centered
+          style={styles.words}
+          maxFontSizeMultiplier={FRAME_TEXT_SCALE}
+        >
           {t('signIn.welcome.title')}
         </Text>
         <Text variant="secondary" centered style={styles.words}>
@@ -61,7 +72,13 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: radius.header,
     backgroundColor: colors.headerTo,
   },
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
   markFrame: { padding: size.border, borderRadius: space.md, backgroundColor: colors.headerTrack },
   name: { flexGrow: 1 },
   words: { color: colors.onHeader },

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useVisitRecord } from '../../hooks/visits';
+import { formatPersonalNumber } from '../../utils/format';
 import { Card, CardRow, Initials, QueryView, Text } from '../common';
-
-const formatPersonalNumber = (digits: string) => `${digits.slice(0, -4)}-${digits.slice(-4)}`;
 
 export function PatientCard({ visit, badge }: { visit: VisitSummary; badge: ReactNode }) {
   const { name } = visit.patient;

@@ -15,7 +15,14 @@ export function FirstProfileScreen() {
     <Screen
       title={t('profile.first.title', { name: givenName })}
       onBack={null}
-      footer={<Button label={t('profile.first.save')} needsConnection busy={form.save.isPending} onPress={form.submit} />}
+      footer={
+        <Button
+          label={t('profile.first.save')}
+          needsConnection
+          busy={form.save.isPending}
+          onPress={form.submit}
+        />
+      }
     >
       <Text>{t('profile.first.text')}</Text>
       <ProfileFields form={form} />

@@ -13,7 +13,9 @@ export function ProfileScreen() {
   const { givenName, surname, role } = useUser();
   const name = `${givenName} ${surname}`;
   const form = useProfileForm(() => showSnackbar(t('profile.saved')));
-  const saveButton = <Button label={t('common.save')} needsConnection busy={form.save.isPending} onPress={form.submit} />;
+  const saveButton = (
+    <Button label={t('common.save')} needsConnection busy={form.save.isPending} onPress={form.submit} />
+  );
 
   return (
     <Screen root title={t('app.tabs.Profile')} footer={form.edited && saveButton}>

@@ -18,10 +18,20 @@ export function ContactScreen() {
               <CardRow leading={<IconTile icon="map-pin" />} title={name} subtitle={address} />
             </Card>
             <Card onPress={() => open(`tel:${phone.replace(/[^\d+]/g, '')}`)}>
-              <CardRow leading={<IconTile icon="phone" />} title={t('about.contact.call')} subtitle={phone} chevron />
+              <CardRow
+                leading={<IconTile icon="phone" />}
+                title={t('about.contact.call')}
+                subtitle={phone}
+                chevron
+              />
             </Card>
             <Card onPress={() => open(`mailto:${email}`)}>
-              <CardRow leading={<IconTile icon="mail" />} title={t('about.contact.write')} subtitle={email} chevron />
+              <CardRow
+                leading={<IconTile icon="mail" />}
+                title={t('about.contact.write')}
+                subtitle={email}
+                chevron
+              />
             </Card>
           </>
         )}

@@ -77,9 +77,19 @@ function Actions({ attempt: { method, order } }: { attempt: Attempt }) {
   return (
     <>
       {method === 'this_device' && (
-        <Button icon="external-link" label={t('signIn.inApp.open')} busy={!order} onPress={() => order && launchEidApp(order.launchUrl)} />
+        <Button
+          icon="external-link"
+          label={t('signIn.inApp.open')}
+          busy={!order}
+          onPress={() => order && launchEidApp(order.launchUrl)}
+        />
       )}
-      <Button kind="secondary" label={t(`signIn.use.${otherMethod}`)} needsConnection onPress={() => switchSignInMethod(otherMethod)} />
+      <Button
+        kind="secondary"
+        label={t(`signIn.use.${otherMethod}`)}
+        needsConnection
+        onPress={() => switchSignInMethod(otherMethod)}
+      />
       <Button kind="text" compact label={t('common.cancel')} onPress={cancelSignIn} />
     </>
   );

@@ -41,11 +41,25 @@ export function WelcomeScreen({ navigation }: SignedOutProps<'Welcome'>) {
         </View>
         <AboutLinks />
       </ScrollView>
-      <ScrollView style={styles.footer} contentContainerStyle={[styles.column, styles.actions]} bounces={false}>
+      <ScrollView
+        style={styles.footer}
+        contentContainerStyle={[styles.column, styles.actions]}
+        bounces={false}
+      >
         <SignInOutcome />
-        <Button icon="shield" label={t('signIn.withEid')} needsConnection onPress={() => startSignIn('this_device')} />
+        <Button
+          icon="shield"
+          label={t('signIn.withEid')}
+          needsConnection
+          onPress={() => startSignIn('this_device')}
+        />
         {online && (
-          <Button kind="text" compact label={t('signIn.use.other_device')} onPress={() => startSignIn('other_device')} />
+          <Button
+            kind="text"
+            compact
+            label={t('signIn.use.other_device')}
+            onPress={() => startSignIn('other_device')}
+          />
         )}
       </ScrollView>
     </View>
@@ -56,7 +70,13 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   statusBar: { backgroundColor: colors.headerFrom },
   content: { flexGrow: 1 },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  column: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
   banner: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   body: { gap: space.md, paddingTop: space.lg, paddingBottom: space.xs },
   // With large text a long message would otherwise push the buttons off a small screen.

@@ -14,3 +14,19 @@ export async function openAs(page: Page, person, path = '/', endsAtMs = Number.M
   await page.evaluate((session) => sessionStorage.setItem('session', session), saved);
   await page.goto(path);
 }
+
+/** From Welcome: starts a sign-in on this device, and presses a button in the stand-in for the e-ID app. */
+export async function answerEid(page: Page, button: string) {
+  const opening = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: 'Sign in with e-ID' }).click();
+  const eidApp = await opening;
+  await eidApp.getByRole('button', { name: button }).click({ noWaitAfter: true });
+}
+
+/** Signs in through the screens as one of the test logins. */
+export const signInAs = (page: Page, { givenName, surname }) => answerEid(page, `${givenName} ${surname}`);
+
+export async function saveFirstProfile(page: Page, email: string) {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByRole('button', { name: 'Save and continue' }).click();
+}

@@ -36,7 +36,10 @@ export const about = {
       title: 'Who can read it',
       text: "You, the clinic's coordinators and the specialist you meet can read a visit's reason and note. Only you and the coordinators can read your messages. Each time staff read any of it, that is logged.",
     },
-    video: { title: 'Video visits', text: 'Picture and sound are encrypted between you and the specialist. Hemstund does not record them.' },
+    video: {
+      title: 'Video visits',
+      text: 'Picture and sound are encrypted between you and the specialist. Hemstund does not record them.',
+    },
     shared: {
       title: 'What others learn',
       text: 'The payment provider handles your card, and we never see its number. An insurer or employer who pays learns that you had a visit, but not why or with whom. E-mails and crash reports say nothing about your health.',

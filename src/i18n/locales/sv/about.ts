@@ -38,7 +38,10 @@ export const about: typeof english = {
       title: 'Vem som kan läsa',
       text: 'Du, mottagningens koordinatorer och specialisten du träffar kan läsa besöksorsaken och anteckningen. Bara du och koordinatorerna kan läsa dina meddelanden. Varje gång personalen läser något av detta loggas det.',
     },
-    video: { title: 'Videobesök', text: 'Bild och ljud är krypterade mellan dig och specialisten. Hemstund spelar inte in dem.' },
+    video: {
+      title: 'Videobesök',
+      text: 'Bild och ljud är krypterade mellan dig och specialisten. Hemstund spelar inte in dem.',
+    },
     shared: {
       title: 'Det här får andra veta',
       text: 'Betaltjänsten hanterar ditt kort och vi ser aldrig kortnumret. Ett försäkringsbolag eller en arbetsgivare som betalar får veta att du har gjort ett besök, men inte varför eller hos vem. Mejl och kraschrapporter säger inget om din hälsa.',

@@ -37,9 +37,11 @@ export const signIn: typeof english = {
     failed: 'Inloggningen misslyckades. Försök igen.',
     interrupted: 'Inloggningen kunde inte slutföras. Försök igen.',
     already_in_progress: 'En annan inloggning med din e-legitimation pågick redan. Försök igen.',
-    app_not_started: 'Appen för e-legitimation startade inte. Kontrollera att den är installerad eller använd en annan enhet.',
+    app_not_started:
+      'Appen för e-legitimation startade inte. Kontrollera att den är installerad eller använd en annan enhet.',
     app_outdated: 'Din app för e-legitimation är för gammal. Uppdatera den och försök igen.',
-    id_unusable: 'Din e-legitimation är spärrad eller för gammal. Använd en annan eller skaffa en ny hos din bank.',
+    id_unusable:
+      'Din e-legitimation är spärrad eller för gammal. Använd en annan eller skaffa en ny hos din bank.',
     several_ids: 'Det finns flera e-legitimationer på enheten. Behåll bara en och försök igen.',
     extra_check_failed: 'Den extra id-kontrollen gick inte igenom. Försök igen eller använd en annan enhet.',
     unavailable: 'Tjänsten för e-legitimation svarar inte. Försök igen om en stund.',

@@ -1,5 +1,6 @@
 import {
   clinicDayOf,
+  MINUTE_MS,
   type ClinicDay,
   type FreeSlot,
   type RouteKey,
@@ -8,7 +9,7 @@ import {
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { request } from '../api/request';
 import { serverNow } from '../store/serverClock';
-import { useApiQuery } from './useApi';
+import { useApiMutation, useApiQuery } from './useApi';
 import { useVisitMutation } from './useVisit';
 
 /** Whatever takes or frees a slot makes these stale. */
@@ -54,12 +55,12 @@ function groupByDay({ pages }: InfiniteData<{ slots: FreeSlot[] }>) {
   return days;
 }
 
-/** The partner behind a code. Guesses are limited, so nothing asks again by itself; booking checks it anew. */
-export const useAgreement = (code: string) =>
-  useApiQuery('POST /agreements/check', { body: { code } }, { enabled: false, gcTime: 0 });
+/** Not a query, since guesses are limited and nothing may ask again by itself. */
+export const useAgreementCheck = () => useApiMutation('POST /agreements/check');
 
 export const useBookVisit = () => useVisitMutation('POST /visits', { stale: FREE_TIME_ROUTES });
 
-export const useOpenDropIns = () => useApiQuery('GET /drop-in');
+/** An event tells of opening and closing, but not of a wait that changes. */
+export const useOpenDropIns = () => useApiQuery('GET /drop-in', {}, { refetchInterval: MINUTE_MS });
 
 export const useRequestDropIn = () => useVisitMutation('POST /drop-in/visits', { stale: ['GET /drop-in'] });

@@ -28,7 +28,7 @@ export type StackRoutes = AboutRoutes & {
   BookSpecialist: undefined;
   BookTime: undefined;
   BookReason: undefined;
-  Payment: OfVisit;
+  Payment: OfVisit & { openPage?: boolean };
   Confirmation: OfVisit;
   Visit: OfVisit;
   DropIn: undefined;

@@ -22,12 +22,17 @@ export const size = {
   hangUp: 64,
   halo: 136,
   selfView: 168,
+  ring: 76,
+  ringLarge: 128,
+  ringStroke: 6,
   textArea: 112,
   thumbnail: 72,
   photo: 88,
   /** The least room that words get beside something else, before they move to a line of their own. */
   textColumn: 140,
   qrCode: 232,
+  /** The narrowest screen on which two cards stand side by side. */
+  twoColumns: 350,
   dialog: 420,
   column: 600,
   /** The window's width from which two lists stand side by side. */

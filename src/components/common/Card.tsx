@@ -8,14 +8,15 @@ import { Touchable } from './Touchable';
 interface CardProps extends PropsWithChildren {
   /** Makes the whole card one button, so it must then hold no other control. */
   onPress?: () => void;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ onPress, style, children }: CardProps) {
+export function Card({ onPress, disabled, style, children }: CardProps) {
   const styles = useStyles();
   if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
   return (
-    <Touchable onPress={onPress} style={[styles.card, style]}>
+    <Touchable onPress={onPress} disabled={disabled} style={[styles.card, style]}>
       {children}
     </Touchable>
   );

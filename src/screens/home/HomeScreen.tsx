@@ -1,5 +1,31 @@
-import { Screen } from '../../components/common';
+import { MINUTE_MS } from '@hemstund/contract';
+import { useTranslation } from 'react-i18next';
+import { QueryView, Screen } from '../../components/common';
+import { CareTiles } from '../../components/home/CareTiles';
+import { NextVisits } from '../../components/home/NextVisits';
+import { useNow } from '../../hooks/useNow';
+import { useUser } from '../../hooks/useUser';
+import { useVisitList } from '../../hooks/useVisit';
+import { formatLongDay } from '../../utils/format';
 
 export function HomeScreen() {
-  return <Screen title="Home" root />;
+  const { t } = useTranslation();
+  const { givenName } = useUser();
+  const today = formatLongDay(useNow(MINUTE_MS));
+  const upcoming = useVisitList('upcoming');
+
+  return (
+    <Screen
+      root
+      title={t('home.greeting', { name: givenName })}
+      subtitle={today}
+      updatedAt={upcoming.dataUpdatedAt}
+      refreshing={upcoming.isRefetching}
+    >
+      <QueryView query={upcoming}>
+        {({ pages }) => <NextVisits visits={pages.flatMap((page) => page.items)} />}
+      </QueryView>
+      <CareTiles />
+    </Screen>
+  );
 }

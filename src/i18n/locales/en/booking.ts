@@ -47,7 +47,6 @@ export const booking = {
     passed: 'That time has passed',
     text: 'Nothing is booked or charged, and what you wrote is kept. Choose another time.',
     all: 'See other times',
-    blocked: 'Choose another time above first.',
   },
   reasonHint: "Only your specialist and the clinic's coordinators read this.",
   reasonPlaceholder: 'What would you like help with?',

@@ -1,8 +1,7 @@
 export const home = {
   greeting: 'Hello, {{name}}',
   nextVisit: 'Your next visit',
-  details: 'Details',
-  held: "We're holding your visit for {{time}} more.",
+  whenYourTurnComes: "As soon as it's your turn",
   countdown: {
     days_one: 'day',
     days_other: 'days',
@@ -13,7 +12,7 @@ export const home = {
     now: 'Now',
     startsIn: 'Starts in {{amount}} {{unit}}',
   },
-  help: 'How can we help?',
+  book: 'Book',
   bookHint: 'Choose a specialist and a time',
   dropIn: {
     title: 'Drop-in',

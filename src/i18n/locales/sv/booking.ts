@@ -49,7 +49,6 @@ export const booking: typeof english = {
     passed: 'Tiden har passerat',
     text: 'Inget är bokat eller debiterat, och det du skrev finns kvar. Välj en annan tid.',
     all: 'Se andra tider',
-    blocked: 'Välj först en annan tid här ovanför.',
   },
   reasonHint: 'Bara din specialist och klinikens koordinatorer läser det här.',
   reasonPlaceholder: 'Vad vill du ha hjälp med?',

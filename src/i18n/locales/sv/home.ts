@@ -3,8 +3,7 @@ import type { home as english } from '../en/home';
 export const home: typeof english = {
   greeting: 'Hej, {{name}}',
   nextVisit: 'Ditt nästa besök',
-  details: 'Detaljer',
-  held: 'Vi håller ditt besök i {{time}} till.',
+  whenYourTurnComes: 'Så snart det är din tur',
   countdown: {
     days_one: 'dag',
     days_other: 'dagar',
@@ -15,7 +14,7 @@ export const home: typeof english = {
     now: 'Nu',
     startsIn: 'Börjar om {{amount}} {{unit}}',
   },
-  help: 'Hur kan vi hjälpa dig?',
+  book: 'Boka',
   bookHint: 'Välj specialist och tid',
   dropIn: {
     title: 'Drop-in',

@@ -7,7 +7,7 @@ import { BookTimeScreen } from '../screens/booking/BookTimeScreen';
 import { ConfirmationScreen } from '../screens/booking/ConfirmationScreen';
 import { OpenPaymentScreen } from '../screens/booking/OpenPaymentScreen';
 import { MeetingScreen } from '../screens/call/MeetingScreen';
-import { BookForPatientScreen } from '../screens/coordinator/BookForPatientScreen';
+import { BookFollowUpScreen } from '../screens/coordinator/BookFollowUpScreen';
 import { VisitAdminScreen } from '../screens/coordinator/VisitAdminScreen';
 import { DropInScreen } from '../screens/dropIn/DropInScreen';
 import { NewThreadScreen } from '../screens/messages/NewThreadScreen';
@@ -60,7 +60,7 @@ export function RoleStack() {
       {role === 'coordinator' && (
         <>
           <Stack.Screen name="VisitAdmin" component={VisitAdminScreen} />
-          <Stack.Screen name="BookForPatient" component={BookForPatientScreen} />
+          <Stack.Screen name="BookFollowUp" component={BookFollowUpScreen} />
         </>
       )}
       {role !== 'specialist' && <Stack.Screen name="Thread" component={ThreadScreen} />}

@@ -5,7 +5,6 @@ import { useProfileSync } from '../hooks/useProfile';
 import { useAttendingOnDuty } from '../hooks/useQueue';
 import { useUser } from '../hooks/useUser';
 import { BookForPatientScreen } from '../screens/coordinator/BookForPatientScreen';
-import { InboxScreen } from '../screens/coordinator/InboxScreen';
 import { StaffDashboardScreen } from '../screens/coordinator/StaffDashboardScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
@@ -25,7 +24,6 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   MyDay: 'sun',
   Availability: 'clock',
   Dashboard: 'grid',
-  Inbox: 'inbox',
   Book: 'plus-circle',
   Profile: 'user',
 };
@@ -61,7 +59,6 @@ export function RoleTabs() {
       {role === 'coordinator' && (
         <>
           <Tab.Screen name="Dashboard" component={StaffDashboardScreen} />
-          <Tab.Screen name="Inbox" component={InboxScreen} />
           <Tab.Screen name="Book" component={BookForPatientScreen} />
         </>
       )}

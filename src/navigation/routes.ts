@@ -16,7 +16,6 @@ export type TabRoutes = {
   MyDay: undefined;
   Availability: undefined;
   Dashboard: undefined;
-  Inbox: undefined;
   Book: undefined;
   Profile: undefined;
 };
@@ -37,7 +36,7 @@ export type StackRoutes = AboutRoutes & {
   NewThread: undefined;
   Thread: { threadId: string };
   VisitAdmin: OfVisit;
-  BookForPatient: { taskId: string; visitId: string };
+  BookFollowUp: { taskId: string };
 };
 
 export type SignedOutProps<Name extends keyof SignedOutRoutes> = NativeStackScreenProps<

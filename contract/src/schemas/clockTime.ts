@@ -9,17 +9,21 @@ function toClockTime(text: string): string | null {
   return hour ? `${hour.padStart(2, '0')}:${minute}` : null;
 }
 
-const validTime = z.string(problem('time_invalid'));
-
 /** `9`, `9.00`, `0900` and the like, turned into `09:00`. */
-export const startTime = z.string().trim().min(1, problem('required')).transform(toClockTime).pipe(validTime);
-
-/** The same, but midnight is the end of the day: `24:00`. */
-export const endTime = z
+export const startTime = z
   .string()
-  .overwrite((text) => text.trim().replace(END_OF_DAY, '0'))
-  .pipe(startTime)
-  .transform((time) => (time === '00:00' ? '24:00' : time));
+  .trim()
+  .min(1, problem('required'))
+  .transform(toClockTime)
+  .pipe(z.string(problem('time_invalid')));
+
+/** The same, but it may be left blank, and midnight is the end of the day: `24:00`. */
+export const optionalEndTime = z
+  .string()
+  .transform((text) => text.trim().replace(END_OF_DAY, '0') || undefined)
+  .pipe(startTime.optional())
+  .transform((time) => (time === '00:00' ? '24:00' : time))
+  .optional();
 
 export function minuteOfDay(clockTime: string): number {
   return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));

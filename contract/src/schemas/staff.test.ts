@@ -36,6 +36,6 @@ test('a range must hold at least one slot', () => {
   expect(problems({ from: '12', to: '9' })).toEqual(['to: range_too_short']);
 });
 
-test('blank fields are asked for', () => {
-  expect(problems({ from: '', to: ' ' })).toEqual(['from: required', 'to: required']);
+test('only the start must be filled in', () => {
+  expect(problems({ from: '', to: ' ' })).toEqual(['from: required']);
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SLOT_MINUTES } from '../rules/timing';
 import { SLOT_STATUSES } from '../vocabulary';
-import { endTime, minuteOfDay, startTime } from './clockTime';
+import { minuteOfDay, optionalEndTime, startTime } from './clockTime';
 import { byId, clinicDay, id, instant, pageOf, pageQuery, person } from './common';
 import { personalNumber } from './personalNumber';
 import type { RouteTable } from './route';
@@ -16,7 +16,7 @@ export type OwnSlot = z.input<typeof ownSlot>;
 
 /** Without `to` it is one slot. */
 export const newSlotsForm = z
-  .object({ from: startTime, to: endTime.optional() })
+  .object({ from: startTime, to: optionalEndTime })
   .refine(({ from, to }) => !to || minuteOfDay(to) - minuteOfDay(from) >= SLOT_MINUTES, {
     ...problem('range_too_short'),
     path: ['to'],

@@ -27,7 +27,7 @@ const STALE_AFTER: Partial<Record<SocketEvent['type'], RouteKey[]>> = {
   'queue.position': ['GET /visits/:id/queue-place'],
   'dropIn.changed': ['GET /drop-in', 'GET /drop-in/queue', 'GET /drop-in/duty'],
   'thread.changed': THREAD_ROUTES,
-  'tasks.changed': ['GET /tasks'],
+  'tasks.changed': ['GET /tasks', 'GET /tasks/:id'],
 };
 
 /** Fetches again what each event concerns, and everything whenever events may have been missed. */

@@ -6,7 +6,6 @@ export const app = {
     MyDay: 'My day',
     Availability: 'Availability',
     Dashboard: 'Dashboard',
-    Inbox: 'Inbox',
     Book: 'Book',
     Profile: 'Profile',
   },

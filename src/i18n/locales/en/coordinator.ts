@@ -14,7 +14,6 @@ export const coordinator = {
     removeText: 'The visit is cancelled, and any card payment is refunded.',
     removeConfirm: 'Yes, remove',
     keep: 'Keep in the queue',
-    removed: '{{name}} is out of the queue.',
   },
   tasks: {
     empty: 'No open tasks',
@@ -34,7 +33,7 @@ export const coordinator = {
     book: 'Book the follow-up',
     seeVisit: 'See the visit',
     closeTitle: 'Close this task?',
-    closeConfirm: 'Yes, close it',
+    close: 'Close the task',
   },
   book: {
     title: 'Book for patient',
@@ -46,15 +45,17 @@ export const coordinator = {
     noProfile:
       '{{name}} has not saved a profile yet. Ask them to sign in and add an e-mail address, then search again.',
     patient: 'Patient',
+    specialty: 'Specialty',
+    specialist: 'Specialist',
+    change: 'Change {{what}}',
     kinds: { booked_by_staff: 'Standard', follow_up: 'Follow-up' },
     reason: 'Reason for the visit (optional)',
     reasonHint: 'The patient and the specialist can read this.',
-    patientPays: '{{price}}, paid in the app',
+    patientPays: 'The patient pays {{price}} by card in the app.',
+    partnerPays: '{{partner}} pays for this visit.',
     confirm: 'Book and send instructions',
     done: 'Booked. {{name}} gets the instructions by e-mail.',
-    otherTime: 'Choose another time',
-    taskDone: 'This task is already closed',
-    taskDoneText: 'A colleague may have booked the follow-up.',
+    taskDone: 'This task is already closed. A colleague may have booked the follow-up.',
   },
   visit: {
     title: 'Manage visit',

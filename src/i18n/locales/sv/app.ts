@@ -8,7 +8,6 @@ export const app: typeof english = {
     MyDay: 'Min dag',
     Availability: 'Mina tider',
     Dashboard: 'Översikt',
-    Inbox: 'Inkorg',
     Book: 'Boka',
     Profile: 'Profil',
   },

@@ -1,5 +1,0 @@
-import { Screen } from '../../components/common';
-
-export function InboxScreen() {
-  return <Screen title="Inbox" root />;
-}

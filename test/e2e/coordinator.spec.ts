@@ -1,0 +1,94 @@
+import { HOUR_MS, MINUTE_MS } from '@hemstund/contract';
+import { isNull } from 'drizzle-orm';
+import { emailLog } from '../../server/src/db/schema/mail';
+import { charges } from '../../server/src/db/schema/money';
+import { readyVisit } from '../support/meeting';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { openAs } from './support/signIn';
+
+const press = (page, name) => page.getByRole('button', { name }).click();
+
+test(
+  'a coordinator marks a no-show 15 minutes after the start',
+  { tag: '@acceptance-07' },
+  async ({ clinic, page }) => {
+    const patient = await clinic.patient();
+    const visit = await clinic.book(patient, await clinic.specialist(), clinic.clock.in(HOUR_MS));
+    await clinic.pass(HOUR_MS + 10 * MINUTE_MS);
+
+    await openAs(page, await clinic.coordinator());
+    await expect(page.getByRole('button', { name: /Alva Berg/ })).toBeVisible();
+    await expectAccessible(page);
+    await press(page, /Alva Berg/);
+    await expect(page.getByRole('button', { name: 'Mark as no-show' })).toBeDisabled();
+    await expectAccessible(page);
+
+    await clinic.pass(5 * MINUTE_MS);
+    await page.reload();
+    await press(page, 'Mark as no-show');
+    await press(page, 'Yes, mark it');
+
+    await expect(page.getByText('Missed visit fee')).toBeVisible();
+    await expect(page.getByText('350 SEK, paid by card')).toBeVisible();
+    expect(await clinic.db.select().from(charges).where(isNull(charges.voidedAt))).toMatchObject([
+      { visitId: visit.id, reason: 'no_show', amountSek: 350 },
+    ]);
+  },
+);
+
+test(
+  "a coordinator's booking shows on the patient's Home, with instructions by mail",
+  { tag: '@acceptance-11' },
+  async ({ clinic, page, newPhone }) => {
+    const patient = await clinic.patient({ personalNumber: '199008032386' });
+    await clinic.slot(await clinic.specialist(), '2027-02-04T10:20+01:00');
+    const patientsPhone = await newPhone();
+    await openAs(patientsPhone, patient);
+    await expect(patientsPhone.getByText('No upcoming visits')).toBeVisible();
+
+    await openAs(page, await clinic.coordinator());
+    await page.getByRole('tab', { name: 'Book' }).click();
+    await page.getByLabel('Personal ID number').fill('900803 2386');
+    await expectAccessible(page);
+    await press(page, 'Find patient');
+    await press(page, /^Dermatology/);
+    await press(page, /Ingrid Holm/);
+    await press(page, '10:20');
+    await expectAccessible(page);
+    await press(page, 'Book and send instructions');
+
+    await expect(page.getByText('350 SEK, not yet paid')).toBeVisible();
+    await expect(patientsPhone.getByText('Ingrid Holm')).toBeVisible();
+    await expect
+      .poll(() => clinic.db.select().from(emailLog))
+      .toMatchObject([{ type: 'instructions', status: 'sent' }]);
+    expect(clinic.standIns.mailbox.received(patient.email)).toMatchObject([
+      { text: expect.stringContaining('10:20') },
+    ]);
+  },
+);
+
+test('booking the follow-up that a specialist asked for closes its task', async ({ clinic, page }) => {
+  const { byId, call, patient, specialist } = await readyVisit(clinic);
+  await call();
+  await clinic.slot(specialist, '2027-02-15T13:00+01:00');
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAs(page, await clinic.coordinator());
+  await page.getByRole('radio', { name: 'Tasks' }).click();
+  await expect(page.getByText('No open tasks')).toBeVisible();
+
+  await specialist.call('POST /visits/:id/close', {
+    ...byId,
+    body: { note: 'See again in two weeks.', followUpRequested: true },
+  });
+  await expect(page.getByText('Follow-up needed')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Book the follow-up');
+  await press(page, '13:00');
+  await press(page, 'Book and send instructions');
+
+  await expect(page.getByText('No open tasks')).toBeVisible();
+  expect((await patient.call('GET /visits', { query: { when: 'upcoming' } })).items).toMatchObject([
+    { kind: 'follow_up', status: 'scheduled', scheduledAt: '2027-02-15T12:00:00.000Z' },
+  ]);
+});

@@ -6,6 +6,7 @@ import { SetupProblem } from './setupProblem';
 const CONNECT_TIMEOUT_MS = 5_000;
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
+const NO_SUCH_USER = '28000';
 const EXAMPLE = 'DATABASE_URL=postgres://user:password@localhost:5432/hemstund_dev';
 
 /**
@@ -25,25 +26,34 @@ export function databaseUrlFor(name: string): string {
   return `postgres:///${name}?${server}`;
 }
 
-/** Creates the database unless it exists. If that cannot be done, says what to do about it. */
+/** Creates the database unless it exists. If it cannot be used, says what to do about it. */
 export async function ensureDatabase(url: string) {
   const maintenanceUrl = withDatabase(url, 'postgres');
-  const { database = '', user, host, port } = new pg.Client(url);
+  const target = new pg.Client(url);
   try {
-    await runStatement(url, 'select 1').catch(async (error: unknown) => {
-      if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
-      await runStatement(maintenanceUrl, `create database ${pg.escapeIdentifier(database)}`);
+    // Changes nothing, but is refused to a user who could not migrate.
+    await runStatement(url, 'create schema if not exists public').catch(async (error: unknown) => {
+      if (codeOf(error) !== NO_SUCH_DATABASE) throw error;
+      await runStatement(maintenanceUrl, `create database ${pg.escapeIdentifier(target.database ?? '')}`);
     });
   } catch (error) {
-    // pg raises the lack of a password itself, without a code.
-    const isRefusal =
-      error instanceof pg.DatabaseError || (error instanceof Error && /password/.test(error.message));
-    throw new SetupProblem(
-      isRefusal
-        ? `PostgreSQL refused the user "${user}" (${error.message}): name a user who may create databases, for example with ${EXAMPLE}`
-        : `PostgreSQL does not answer at ${host}:${port}: start it, or say where it is, for example with ${EXAMPLE}`,
-    );
+    throw new SetupProblem(adviceOn(error, target));
   }
+}
+
+const codeOf = (error: unknown) => (error instanceof pg.DatabaseError ? error.code : undefined);
+
+function adviceOn(error: unknown, { user, host, port }: pg.Client): string {
+  const reason = error instanceof Error ? error.message : '';
+  const refused = `PostgreSQL refused the user "${user}" (${reason})`;
+  if (codeOf(error) === NO_SUCH_USER) {
+    return `${refused}: add that user with "sudo -u postgres createuser --createdb ${user}", or name another, for example with ${EXAMPLE}`;
+  }
+  // pg raises the lack of a password itself, without a code.
+  if (codeOf(error) || reason.includes('password')) {
+    return `${refused}: name a user who owns the database or may create it, for example with ${EXAMPLE}`;
+  }
+  return `PostgreSQL does not answer at ${host}:${port}: start it, or say where it is, for example with ${EXAMPLE}`;
 }
 
 export async function runStatement(url: string, statement: string) {

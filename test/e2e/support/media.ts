@@ -39,6 +39,8 @@ export function receivedMedia(page: Page) {
     });
     return {
       link,
+      connected: connections[link]?.connectionState === 'connected',
+      packets: (audio.packetsReceived ?? 0) + (video.packetsReceived ?? 0),
       frames: video.framesDecoded ?? 0,
       sound: audio.totalAudioEnergy ?? 0,
       shown: video.playing,

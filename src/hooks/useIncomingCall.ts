@@ -13,6 +13,8 @@ import { useUser } from './useUser';
 
 const BUZZ_EVERY_MS = 2 * SECOND_MS;
 
+const buzz = () => void notificationAsync(NotificationFeedbackType.Warning);
+
 export interface Incoming {
   visitId: string;
   since: Date;
@@ -28,7 +30,11 @@ export function useIncomingCall() {
   if (inItsRoom) setCall(null);
 
   const begin = (visitId: string) => setCall({ visitId, since: serverNow(), missed: false });
-  useSocketEvent('call.incoming', ({ visitId }) => begin(visitId));
+  useSocketEvent('call.incoming', ({ visitId }) => {
+    // Also where the call opens by itself: the patient may have looked away.
+    buzz();
+    begin(visitId);
+  });
   useSocketEvent('call.ended', ({ visitId, cause }) => {
     if (visitId === call?.visitId) setCall(cause === 'unanswered' ? { ...call, missed: true } : null);
   });
@@ -49,15 +55,9 @@ export function useIncomingCall() {
     Keyboard.dismiss();
     // The server says when it rings out, unless the connection is gone by then.
     const limit = setTimeout(() => setCall({ ...call, missed: true }), RING_SECONDS * SECOND_MS);
-    return stopAll(room.ring(), startBuzzing(), () => clearTimeout(limit));
+    const buzzing = setInterval(buzz, BUZZ_EVERY_MS);
+    return stopAll(room.ring(), () => clearInterval(buzzing), () => clearTimeout(limit));
   }, [room, call]);
 
   return { call, dismiss: () => setCall(null) };
-}
-
-function startBuzzing(): () => void {
-  const buzz = () => void notificationAsync(NotificationFeedbackType.Warning);
-  const timer = setInterval(buzz, BUZZ_EVERY_MS);
-  buzz();
-  return () => clearInterval(timer);
 }

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@hemstund/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { hasJoined } from '../services/mediaRoom/callMachine';
+import { hasJoined, isOnCall } from '../services/mediaRoom/callMachine';
 import { setCallIntent, useCallIntents, type CallIntent } from '../store/callIntent';
 import { useApiQuery } from './useApi';
 import { useAttending } from './useAttending';
@@ -34,7 +34,7 @@ export function useMeetingRoom(visitId: string) {
   const intent = useCallIntents((intents) => intents[visitId]);
   const phase = useRoomState((state) => (state.visitId === visitId ? state.phase : 'closed'));
   const blocked = useRoomState((state) => phase === 'preview' && hasFailed(state.microphone));
-  const settled = hasJoined(phase) || blocked;
+  const settled = blocked || (intent === 'join' ? hasJoined(phase) : isOnCall(phase));
   useAttending(hasJoined(phase));
 
   useEffect(() => {
@@ -44,8 +44,8 @@ export function useMeetingRoom(visitId: string) {
   }, [room, visitId, intent]);
 
   useEffect(() => {
-    if (blocked || (intent === 'join' && settled)) setCallIntent(visitId, undefined);
-  }, [visitId, intent, blocked, settled]);
+    if (intent && settled) setCallIntent(visitId, undefined);
+  }, [visitId, intent, settled]);
 
   return { phase, joining: intent === 'join' };
 }

@@ -22,6 +22,7 @@ export const size = {
   hangUp: 64,
   halo: 136,
   selfView: 168,
+  lowScreen: 640,
   ring: 76,
   ringLarge: 128,
   ringStroke: 6,

@@ -6,14 +6,15 @@ import { useNow } from '../../hooks/useNow';
 import type { Quality } from '../../services/mediaRoom/types';
 import { FRAME_TEXT_SCALE, radius, size, space, themedStyles, useColors, type Tone } from '../../theme';
 import { formatMinutesAndSeconds } from '../../utils/format';
-import { Text } from '../common';
-import { VideoLabel } from './VideoLabel';
+import { Icon, Text } from '../common';
 
 const SIGNAL: Record<Quality, { bars: number; tone: Tone }> = {
   good: { bars: 3, tone: 'good' },
   fair: { bars: 2, tone: 'warning' },
   poor: { bars: 1, tone: 'error' },
 };
+
+const SMALL = { variant: 'badge', maxFontSizeMultiplier: FRAME_TEXT_SCALE } as const;
 
 /** Whom the call is with, for how long, and what its statistics say of encryption and quality. */
 export function CallFacts({ name, answeredAt }: { name: string; answeredAt: string | null }) {
@@ -23,18 +24,24 @@ export function CallFacts({ name, answeredAt }: { name: string; answeredAt: stri
   const quality = useRoomState((room) => room.quality);
 
   return (
-    <View style={styles.facts}>
-      <View style={styles.plate}>
-        <Text variant="strong" role="heading" aria-level={1} maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
-          {name}
-        </Text>
+    <View style={styles.plate}>
+      <Text variant="strong" role="heading" aria-level={1} maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+        {name || t('call.title')}
+      </Text>
+      <View style={styles.line}>
         {answeredAt && <Timer since={answeredAt} />}
+        {encrypted && (
+          <View style={styles.fact}>
+            <Icon name="lock" tone="good" size={size.iconSmall} />
+            <Text {...SMALL}>{t('call.video.encrypted')}</Text>
+          </View>
+        )}
       </View>
-      {encrypted && <VideoLabel icon="lock" tone="good" text={t('call.video.encrypted')} />}
       {quality && (
-        <VideoLabel text={t(`call.video.quality.${quality}`)}>
+        <View style={styles.fact}>
           <SignalBars {...SIGNAL[quality]} />
-        </VideoLabel>
+          <Text {...SMALL}>{t(`call.video.quality.${quality}`)}</Text>
+        </View>
       )}
     </View>
   );
@@ -44,13 +51,7 @@ function Timer({ since }: { since: string }) {
   const styles = useStyles();
   const now = useNow(SECOND_MS);
   return (
-    <Text
-      role="timer"
-      variant="secondary"
-      tone="neutral"
-      style={styles.timer}
-      maxFontSizeMultiplier={FRAME_TEXT_SCALE}
-    >
+    <Text role="timer" {...SMALL} style={styles.timer}>
       {formatMinutesAndSeconds(now.getTime() - Date.parse(since))}
     </Text>
   );
@@ -75,15 +76,18 @@ function SignalBars({ bars, tone }: (typeof SIGNAL)[Quality]) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  facts: { flex: 1, alignItems: 'flex-start', gap: space.xs },
   plate: {
-    maxWidth: '100%',
+    flexShrink: 1,
+    gap: space.xxs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.tile,
     backgroundColor: colors.overVideo,
   },
-  timer: { fontVariant: ['tabular-nums'] },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  // Poppins' digits differ in width, which would nudge the badge every second.
+  timer: { minWidth: size.touch },
   signal: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xxs },
   bar: { width: size.track, borderRadius: size.rule },
 }));

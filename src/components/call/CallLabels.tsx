@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useRoomState } from '../../hooks/useMediaRoom';
-import { space } from '../../theme';
-import { useAnnouncement } from '../common';
+import { FRAME_TEXT_SCALE, radius, size, space, themedStyles } from '../../theme';
+import { Icon, Text, useAnnouncement } from '../common';
 import { useDeviceSwitches } from '../../hooks/useDeviceSwitches';
-import { VideoLabel } from './VideoLabel';
 
 /** Why someone cannot be seen or heard. Screen readers are told each time it changes. */
 export function CallLabels({ name }: { name: string }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const phase = useRoomState((room) => room.phase);
   const other = useRoomState((room) => room.other);
   const soundOnly = useRoomState((room) => room.choices.soundOnly) || other.soundOnly;
@@ -34,10 +34,16 @@ export function CallLabels({ name }: { name: string }) {
   return (
     <View role="status" aria-live="polite" style={styles.labels}>
       {labels.map(({ icon, text }) => (
-        <VideoLabel key={text} large icon={icon} text={text} />
+        <View key={text} style={styles.label}>
+          <Icon name={icon} size={size.iconSmall} />
+          <Text variant="label" maxFontSizeMultiplier={FRAME_TEXT_SCALE}>{text}</Text>
+        </View>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ labels: { alignItems: 'center', gap: space.xs } });
+const useStyles = themedStyles((colors) => ({
+  labels: { alignItems: 'center', gap: space.xs },
+  label: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.card, backgroundColor: colors.overVideo },
+}));

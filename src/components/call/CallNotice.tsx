@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CallTheme, FRAME_TEXT_SCALE, size, space } from '../../theme';
-import { IconTile, Initials, Text, useAnnouncement } from '../common';
+import { Text, useAnnouncement } from '../common';
+import { initialsOf } from '../common/Initials';
 import { CallBackdrop } from './CallBackdrop';
 import { Halo } from './Halo';
 
 interface Props extends PropsWithChildren {
-  /** The other person, once known. */
-  name: string | undefined;
+  name: string;
   title: string;
   text: string;
   ringing?: boolean;
@@ -21,9 +21,7 @@ export function CallNotice({ name, title, text, ringing = false, children }: Pro
       <CallBackdrop>
         <ScrollView contentContainerStyle={styles.column}>
           <View style={styles.news}>
-            <Halo breathing={ringing}>
-              {name ? <Initials hero name={name} /> : <IconTile hero icon="video" />}
-            </Halo>
+            <Halo text={initialsOf(name)} breathing={ringing} />
             <View role="alert" aria-live="assertive" style={styles.words}>
               <Text
                 variant="title"

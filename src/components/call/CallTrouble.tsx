@@ -15,7 +15,7 @@ export function CallTrouble() {
   if (phase === 'reconnecting') {
     return (
       <Advice
-        icon="refresh-cw"
+        icon="wifi"
         tone="warning"
         title={t('call.phase.reconnecting')}
         text={t('call.phase.reconnectingText')}

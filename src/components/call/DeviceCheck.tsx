@@ -19,7 +19,7 @@ const RESULTS = {
 } satisfies Record<string, { tone: Tone; icon: IconName }>;
 
 /** The self-preview, and whether the camera, the microphone and the connection work. */
-export function DeviceCheck({ small }: { small?: boolean }) {
+export function DeviceCheck() {
   const { t } = useTranslation();
   const online = useConnection((connection) => connection.status === 'online');
   const camera = useRoomState(({ camera, choices }) =>
@@ -32,7 +32,7 @@ export function DeviceCheck({ small }: { small?: boolean }) {
   return (
     <Card style={styles.card}>
       <CallTheme>
-        <SelfPreview small={small} />
+        <SelfPreview />
       </CallTheme>
       <View role="list" style={styles.lines}>
         <Line icon="video" name={t('call.check.camera')} result={camera} />
@@ -41,6 +41,9 @@ export function DeviceCheck({ small }: { small?: boolean }) {
         </Line>
         <Line icon="wifi" name={t('call.check.connection')} result={online ? 'ok' : 'offline'} />
       </View>
+      <Text variant="secondary" centered style={styles.privacy}>
+        {t('call.check.private')}
+      </Text>
     </Card>
   );
 }
@@ -69,5 +72,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   lines: { gap: space.md, padding: space.lg },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  privacy: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   result: { marginLeft: 'auto', maxWidth: '100%' },
 });

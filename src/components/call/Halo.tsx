@@ -1,6 +1,7 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { radius, size, themedStyles } from '../../theme';
+import { Text } from '../common';
 
 const BREATH_MS = 1600;
 const RING_SCALES = [
@@ -27,8 +28,8 @@ function useBreath(breathing: boolean) {
   return breath;
 }
 
-/** Soft rings around a portrait. They breathe while someone waits, to show that the app has not stopped. */
-export function Halo({ breathing = true, children }: PropsWithChildren<{ breathing?: boolean }>) {
+/** Initials or a number in soft rings, which breathe while someone waits to show that the app is at work. */
+export function Halo({ text, breathing = true }: { text: string; breathing?: boolean }) {
   const styles = useStyles();
   const breath = useBreath(breathing);
   return (
@@ -42,7 +43,11 @@ export function Halo({ breathing = true, children }: PropsWithChildren<{ breathi
           ]}
         />
       ))}
-      {children}
+      <View style={styles.disc}>
+        <Text variant="title" allowFontScaling={false} style={styles.text}>
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -62,4 +67,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.primary,
     opacity: 0.1,
   },
+  disc: { width: size.tileHero, height: size.tileHero, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.primary },
+  text: { color: colors.onPrimary },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useRoomState } from '../../hooks/useMediaRoom';
 import { cx, radius, size, space, themedStyles } from '../../theme';
 
-const BARS = 8;
+const BARS = 6;
 
 export function LevelMeter() {
   const { t } = useTranslation();

@@ -6,53 +6,47 @@ import { cx, radius, space, themedStyles, useColors } from '../../theme';
 import { IconButton } from '../common';
 import { OwnPicture } from './OwnPicture';
 import { hasFailed, useDeviceSwitches } from '../../hooks/useDeviceSwitches';
-import { VideoLabel } from './VideoLabel';
-
-const SHARE_OF_WINDOW = { large: 0.32, small: 0.22 };
 
 function whyNoPicture({ camera, choices }: RoomState) {
   if (choices.cameraOff || choices.soundOnly) return 'call.video.ownOff';
   return hasFailed(camera) ? 'call.check.noPicture' : 'call.check.allow';
 }
 
-export function SelfPreview({ small }: { small?: boolean }) {
+export function SelfPreview() {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const switches = useDeviceSwitches();
-  const filming = useRoomState((room) => room.localStream !== null);
   const failed = useRoomState((room) => hasFailed(room.camera));
   const absent = useRoomState(whyNoPicture);
-  const minHeight = failed ? 0 : height * SHARE_OF_WINDOW[small ? 'small' : 'large'];
+  const shape = width > height ? 'wide' : 'upright';
 
   return (
-    <View style={[styles.preview, { minHeight }]}>
+    <View style={[styles.preview, styles[failed ? 'empty' : shape]]}>
       <OwnPicture absent={t(absent)} />
-      <View style={styles.foot}>
-        <View style={styles.privacy}>
-          {filming && <VideoLabel icon="eye-off" text={t('call.check.private')} />}
-        </View>
+      {!failed && (<View style={styles.switches}>
         {Object.entries(switches).map(([device, { off, ...button }]) => (
           <View key={device} style={cx(styles, 'disc', { off })}>
             <IconButton {...button} color={off ? colors.page : colors.text} />
           </View>
         ))}
-      </View>
+      </View>)}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   preview: {
-    justifyContent: 'flex-end',
     overflow: 'hidden',
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     backgroundColor: colors.tones.primary.tint,
   },
-  foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
-  privacy: { flex: 1, alignItems: 'flex-start' },
+  upright: { aspectRatio: 4 / 3 },
+  wide: { aspectRatio: 2 },
+  empty: { paddingVertical: space.md },
+  switches: { position: 'absolute', right: space.md, bottom: space.md, gap: space.sm },
   disc: { borderRadius: radius.round, backgroundColor: colors.overVideo },
   off: { backgroundColor: colors.text },
 }));

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
@@ -6,8 +5,8 @@ import { Heading, Text, useAnnouncement } from '../common';
 import { Halo } from './Halo';
 
 interface Props {
-  /** Stands in the halo. */
-  emblem: ReactNode;
+  /** The specialist's initials, or the place in the queue. */
+  emblem: string;
   title: string;
   news?: string | false;
 }
@@ -18,7 +17,7 @@ export function WaitingStatus({ emblem, title, news }: Props) {
   useAnnouncement(news ? `${title}. ${news}` : title);
   return (
     <View style={styles.status}>
-      <Halo>{emblem}</Halo>
+      <Halo text={emblem} />
       <View role="status" aria-live="polite">
         <Heading centered>{title}</Heading>
         {news ? (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { cx, radius, size, themedStyles } from '../../theme';
 import { Text } from './Text';
 
-function initialsOf(name: string) {
+export function initialsOf(name: string) {
   const [first, ...rest] = name
     .trim()
     .split(/\s+/)

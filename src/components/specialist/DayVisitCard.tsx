@@ -1,9 +1,11 @@
-import type { DayVisit } from '@hemstund/contract';
+import { clinicDayOf, type DayVisit } from '@hemstund/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useEnterCall } from '../../hooks/useMeeting';
-import { formatDayAndTime } from '../../utils/format';
-import { Button, Card, CardRow, Initials, Text } from '../common';
+import { FRAME_TEXT_SCALE, radius, size, space, themedStyles } from '../../theme';
+import { formatClinicTime, formatDay, formatLocalTime } from '../../utils/format';
+import { Button, Card, CardRow, Text } from '../common';
 import { ButtonRow } from '../common/ButtonRow';
 import { shownStart } from '../visits/visitWords';
 import { PresenceBadge } from './PresenceBadge';
@@ -19,15 +21,16 @@ interface Props {
 
 export function DayVisitCard({ visit, now, busy }: Props) {
   const { t } = useTranslation();
-  const isPlain = visit.kind === 'booked_by_patient' || visit.kind === 'booked_by_staff';
-  const when = formatDayAndTime(shownStart(visit), now);
+  const styles = useStyles();
+  const start = shownStart(visit);
+  const otherDay = clinicDayOf(start) !== clinicDayOf(now) && formatDay(start, now);
 
   return (
     <Card>
       <CardRow
-        leading={<Initials name={visit.patient.name} />}
+        leading={<View style={styles.time}><Text variant="strong" tone="primary" maxFontSizeMultiplier={FRAME_TEXT_SCALE}>{formatClinicTime(start)}</Text></View>}
         title={visit.patient.name}
-        subtitle={isPlain ? when : `${when} · ${t(`visits.kind.${visit.kind}`)}`}
+        subtitle={[t(`visits.kind.${visit.kind}`), otherDay, formatLocalTime(start)].filter(Boolean).join(' · ')}
         trailing={<PresenceBadge visit={visit} present={visit.patientPresent} now={now} />}
       />
       <Text variant="secondary" numberOfLines={REASON_LINES}>
@@ -82,3 +85,7 @@ function Actions({ visit, busy }: Omit<Props, 'now'>) {
       return null;
   }
 }
+
+const useStyles = themedStyles((colors) => ({
+  time: { minWidth: size.dayTileWidth, minHeight: size.tile, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius.tile, backgroundColor: colors.tones.primary.tint },
+}));

@@ -14,7 +14,7 @@ export function DeviceCheckDialog({ onClose }: { onClose: () => void }) {
   return (
     <PlainDialog visible title={t('call.check.title')} onDismiss={onClose}>
       <DeviceProblem />
-      <DeviceCheck small />
+      <DeviceCheck />
       <Button label={t('common.done')} onPress={onClose} />
     </PlainDialog>
   );

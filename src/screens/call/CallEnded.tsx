@@ -26,10 +26,13 @@ export function CallEnded({ visit }: { visit: VisitSummary }) {
   const unanswered = isSpecialist ? 'callAgain' : 'waitAgain';
   const again = visit.answeredAt ? 'return' : unanswered;
   const way = cause === 'taken_over' ? 'takeBack' : again;
-  const canClose = isSpecialist && visit.answeredAt !== null;
+  const canClose = isSpecialist && again === 'return';
+  // Most calls end because the talk is over, and returning rings the other person, so it is not the main way on.
+  const isDone = !isSpecialist && again === 'return';
 
   return (
     <CallNotice name={name} title={t(`call.ended.${cause}`, { name })} text={t(`call.wayBack.${way}.text`)}>
+      {isDone && <BackToStart />}
       {canClose && (
         <Button
           icon="edit-3"
@@ -39,12 +42,12 @@ export function CallEnded({ visit }: { visit: VisitSummary }) {
       )}
       <Button
         needsConnection
-        kind={canClose ? 'secondary' : 'forward'}
+        kind={again === 'return' ? 'secondary' : 'forward'}
         icon="video"
         label={t(`call.wayBack.${way}.action`)}
         onPress={() => enterCall(visit.id, way === 'callAgain' ? 'call' : 'join')}
       />
-      <BackToStart kind={canClose ? 'text' : 'secondary'} />
+      {!isDone && <BackToStart kind="text" />}
     </CallNotice>
   );
 }

@@ -10,32 +10,46 @@ import { Halo } from '../../components/call/Halo';
 import { HangUpGuard } from '../../components/call/HangUpGuard';
 import { SelfView } from '../../components/call/SelfView';
 import { VideoView } from '../../components/call/VideoView';
-import { Initials } from '../../components/common';
+import { initialsOf } from '../../components/common/Initials';
 import { ReasonButton } from '../../components/specialist/ReasonButton';
 import { useRoomState } from '../../hooks/useMediaRoom';
 import { useOtherName } from '../../hooks/useOtherName';
 import { useUser } from '../../hooks/useUser';
-import { CallTheme, size, space } from '../../theme';
+import { CallTheme, cx, radius, size, space } from '../../theme';
 
 export function VideoCall({ visit }: { visit: VisitSummary }) {
+  const { t } = useTranslation();
   const { role } = useUser();
+  const { width, height, fontScale } = useWindowDimensions();
   const name = useOtherName(visit);
+  const stream = useRoomState((room) => room.remoteStream);
+  const phase = useRoomState((room) => room.phase);
+
+  // Filling a wide screen with an upright picture would cut off the face.
+  const fit = width > height ? 'contain' : 'cover';
+  const picture = stream && <VideoView stream={stream} whose="other" label={t('call.video.other', { name })} fit={fit} />;
+  // On a low screen the initials give way to the news of a drop.
+  const crowded = (phase === 'reconnecting' || phase === 'lost') && height / fontScale < size.lowScreen;
+  const portrait = !stream && !crowded;
 
   return (
     <CallTheme>
-      <CallBackdrop picture={<OtherPicture name={name} />}>
-        <ScrollView role="main" contentContainerStyle={styles.overlay}>
+      <CallBackdrop picture={picture}>
+        <ScrollView role="main" alwaysBounceVertical={false} contentContainerStyle={styles.overlay}>
           <View style={styles.top}>
             <CallFacts name={name} answeredAt={visit.answeredAt} />
-            <View style={styles.corner}>
+            <View style={cx(styles, 'corner', { sideways: width > height })}>
               <SelfView />
-              {role === 'specialist' && <ReasonButton visit={visit} />}
+              {role === 'specialist' && !crowded && <ReasonButton visit={visit} />}
             </View>
           </View>
-          <View style={styles.news}>
+          <View style={cx(styles, 'middle', { portrait })}>
+            {portrait && <Halo text={initialsOf(name)} breathing={phase !== 'live' && phase !== 'lost'} />}
             <CallLabels name={name} />
-            <CallTrouble />
           </View>
+        </ScrollView>
+        <ScrollView alwaysBounceVertical={false} style={styles.trouble}>
+          <CallTrouble />
         </ScrollView>
         <CallTray />
       </CallBackdrop>
@@ -44,30 +58,12 @@ export function VideoCall({ visit }: { visit: VisitSummary }) {
   );
 }
 
-/** On a wide screen the whole picture is shown, since filling it with an upright one would cut off the face. */
-function OtherPicture({ name }: { name: string }) {
-  const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const stream = useRoomState((room) => room.remoteStream);
-  const awaited = useRoomState(({ phase }) => phase !== 'live' && phase !== 'lost');
-
-  if (stream) {
-    const fit = width > height ? 'contain' : 'cover';
-    return <VideoView stream={stream} whose="other" label={t('call.video.other', { name })} fit={fit} />;
-  }
-  return (
-    <View style={styles.portrait}>
-      <Halo breathing={awaited}>
-        <Initials hero name={name} />
-      </Halo>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  overlay: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm },
-  top: { flexDirection: 'row', gap: space.sm },
+  overlay: { flexGrow: 1, gap: space.sm },
+  top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: space.sm },
   corner: { alignItems: 'flex-end', gap: space.sm },
-  news: { width: '100%', maxWidth: size.dialog, alignSelf: 'center', gap: space.sm },
-  portrait: { position: 'absolute', inset: 0, justifyContent: 'center', paddingBottom: size.hangUp },
+  sideways: { flexDirection: 'row-reverse', alignItems: 'flex-start' },
+  middle: { flexGrow: 1, justifyContent: 'flex-end', gap: space.md },
+  portrait: { justifyContent: 'center' },
+  trouble: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: size.dialog, maxHeight: '55%', alignSelf: 'center', borderRadius: radius.card },
 });

@@ -5,7 +5,8 @@ import { Advice } from '../../components/call/Advice';
 import { DeviceCheck } from '../../components/call/DeviceCheck';
 import { DeviceProblem } from '../../components/call/DeviceProblem';
 import { WaitingStatus } from '../../components/call/WaitingStatus';
-import { Button, Initials, Screen } from '../../components/common';
+import { Button, Screen } from '../../components/common';
+import { initialsOf } from '../../components/common/Initials';
 import { CancelVisitDialog } from '../../components/visits/CancelVisitDialog';
 import { isPaidByCard, shownStart } from '../../components/visits/visitWords';
 import { usePresence, useStandBy } from '../../hooks/useMeeting';
@@ -17,7 +18,8 @@ export function WaitingForCall({ visit }: { visit: VisitSummary }) {
   const { t } = useTranslation();
   const now = useNow(SECOND_MS);
   const name = useOtherName(visit);
-  const busy = usePresence(visit.id).data?.specialistBusy;
+  const { data: presence, isError } = usePresence(visit.id);
+  const news = presence?.specialistBusy ? 'busy' : presence?.patientPresent && 'told';
   const [cancelling, setCancelling] = useState(false);
   useStandBy();
 
@@ -25,9 +27,9 @@ export function WaitingForCall({ visit }: { visit: VisitSummary }) {
     <Screen title={t('call.title')} subtitle={formatDayAndTime(shownStart(visit), now)}>
       <DeviceProblem />
       <WaitingStatus
-        emblem={<Initials hero name={name} />}
+        emblem={initialsOf(name)}
         title={t('call.waiting.title')}
-        news={t(busy ? 'call.waiting.busy' : 'call.waiting.told', { name })}
+        news={news && !isError && t(`call.waiting.${news}`, { name })}
       />
       {isKeptWaiting(visit, now) && (
         <Advice icon="clock" tone="warning" title={t('call.waiting.lateTitle')} text={t('call.waiting.late')}>
@@ -40,7 +42,7 @@ export function WaitingForCall({ visit }: { visit: VisitSummary }) {
           />
         </Advice>
       )}
-      <DeviceCheck small />
+      <DeviceCheck />
       {cancelling && <CancelVisitDialog visit={visit} onClose={() => setCancelling(false)} />}
     </Screen>
   );

@@ -12,7 +12,6 @@ import {
   Notice,
   QueryView,
   Screen,
-  Text,
 } from '../../components/common';
 import { isPaidByCard } from '../../components/visits/visitWords';
 import { useQueuePlace, useStandBy } from '../../hooks/useMeeting';
@@ -38,11 +37,7 @@ export function WaitingRoom({ visit }: { visit: VisitSummary }) {
         {({ place }) =>
           place && (
             <WaitingStatus
-              emblem={
-                <Text variant="title" tone="primary" allowFontScaling={false}>
-                  {place.position}
-                </Text>
-              }
+              emblem={String(place.position)}
               title={t('dropIn.position', place)}
               news={t('dropIn.wait', { count: place.waitMinutes })}
             />
@@ -50,7 +45,7 @@ export function WaitingRoom({ visit }: { visit: VisitSummary }) {
         }
       </QueryView>
       <EmergencyNotice />
-      <DeviceCheck small />
+      <DeviceCheck />
       <PlaceTip />
     </Screen>
   );

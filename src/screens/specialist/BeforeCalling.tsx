@@ -59,7 +59,7 @@ export function BeforeCalling({ visit }: { visit: VisitSummary }) {
         visit={visit}
         badge={<PresenceBadge visit={visit} present={presence?.patientPresent} now={now} />}
       />
-      <DeviceCheck small />
+      <DeviceCheck />
     </Screen>
   );
 }

@@ -11,6 +11,8 @@ import { VisitStatusBadge } from '../../components/visits/VisitStatusBadge';
 import { useCloseVisit, useNoteDraft, type NoteDraft } from '../../hooks/useCloseVisit';
 import { useEnterCall } from '../../hooks/useMeeting';
 
+const NOTE_LINES = 8;
+
 export function NoteForm({ visit, begun }: { visit: VisitSummary; begun: NoteDraft }) {
   const { t } = useTranslation();
   const enterCall = useEnterCall();
@@ -45,6 +47,7 @@ export function NoteForm({ visit, begun }: { visit: VisitSummary; begun: NoteDra
       <PatientCard visit={visit} badge={<VisitStatusBadge visit={visit} />} />
       <FormField
         multiline
+        numberOfLines={NOTE_LINES}
         control={control}
         name="note"
         label={t('specialist.close.note')}

@@ -24,11 +24,11 @@ export const call = {
   },
   stillOpen: {
     title: 'Your call with {{name}} is still open',
-    text: 'Nobody sees or hears you until you return.',
+    text: 'Return when you are ready.',
   },
   check: {
     title: 'Test camera and sound',
-    private: 'Only you can see this',
+    private: 'Nobody sees or hears you yet.',
     camera: 'Camera',
     microphone: 'Microphone',
     connection: 'Connection',

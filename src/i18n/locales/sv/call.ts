@@ -26,11 +26,11 @@ export const call: typeof english = {
   },
   stillOpen: {
     title: 'Ditt samtal med {{name}} är fortfarande öppet',
-    text: 'Ingen ser eller hör dig förrän du går tillbaka.',
+    text: 'Gå tillbaka när du är redo.',
   },
   check: {
     title: 'Testa kamera och ljud',
-    private: 'Bara du ser det här',
+    private: 'Ingen ser eller hör dig än.',
     camera: 'Kamera',
     microphone: 'Mikrofon',
     connection: 'Anslutning',

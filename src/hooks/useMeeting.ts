@@ -53,5 +53,8 @@ export function useMeetingRoom(visitId: string) {
 /** For the screens on which a call may open by itself, since the person sees their own camera there. */
 export function useStandBy(): void {
   const room = useMediaRoom();
-  useEffect(() => room.join(), [room]);
+  const canBeHeard = useRoomState((state) => state.microphone === 'ok');
+  useEffect(() => {
+    if (canBeHeard) room.join();
+  }, [room, canBeHeard]);
 }

@@ -23,7 +23,6 @@ export class Stay {
   private choicesLoaded = false;
   private other = CLOSED_ROOM.other;
   private wantsToJoin = false;
-  private needsMeter = true;
   private speaker: Speaker | null = null;
   private meter: { track: MediaStreamTrack; stop(): void } | null = null;
   private stopListening: (() => void) | null;
@@ -50,11 +49,14 @@ export class Stay {
     this.chosen = { ...this.chosen, ...change };
     saveChoices(this.visitId, this.chosen);
     this.update();
-    if (change.cameraOff === false) this.devices.check('look');
+    if (change.cameraOff === false || change.muted === false) this.devices.check('look');
   }
 
   private listen(): () => void {
-    const timer = setInterval(() => void this.seat.tick(), TICK_MS);
+    const timer = setInterval(() => {
+      this.updateMeter();
+      void this.seat.tick();
+    }, TICK_MS);
     return stopAll(
       () => clearInterval(timer),
       socket.subscribe((event) => this.seat.hear(event)),
@@ -68,8 +70,10 @@ export class Stay {
   private update(): void {
     if (!this.stopListening) return;
     const { phase } = this.seat.call;
-    if (this.wantsToJoin && phase === 'preview' && this.devices.microphone.result === 'ok') {
-      return this.seat.dispatch({ type: 'join' });
+    const microphone = this.devices.microphone.result;
+    if (this.wantsToJoin && microphone !== 'checking') {
+      this.wantsToJoin = false;
+      if (microphone === 'ok') return this.seat.dispatch({ type: 'join' });
     }
 
     const choices = { ...CLOSED_ROOM.choices, ...this.chosen };
@@ -84,7 +88,7 @@ export class Stay {
     }
     if (isOnCall(phase)) this.sendMedia(choices);
     this.updateSpeaker(isOnCall(phase));
-    this.updateMeter();
+    if (this.meter?.track !== this.devices.track('microphone')) this.stopMeter();
     this.show(this.describe(choices));
   }
 
@@ -100,16 +104,18 @@ export class Stay {
     if (this.seat.link?.stream) this.speaker?.play?.(this.seat.link.stream);
   }
 
+  /** The meter is slow to start and to stop, so it does neither while a call is connecting. */
   private updateMeter(): void {
-    // Stopping the meter is slow, so it waits until the call is well under way.
-    if (this.seat.link?.health.quality) this.needsMeter = false;
-    const track = this.needsMeter ? this.devices.track('microphone') : null;
-    if (track === (this.meter?.track ?? null)) return;
-    this.meter?.stop();
-    this.meter = track && {
-      track,
-      stop: watchLevel(track, (microphoneLevel) => this.show({ microphoneLevel })),
-    };
+    const track = this.devices.track('microphone');
+    if (this.seat.link?.health.quality) this.stopMeter();
+    if (this.meter || !track || isOnCall(this.seat.call.phase)) return;
+    this.meter = { track, stop: watchLevel(track, (microphoneLevel) => this.show({ microphoneLevel })) };
+  }
+
+  private stopMeter(): void {
+    if (!this.meter) return;
+    this.meter.stop();
+    this.meter = null;
     this.show({ microphoneLevel: 0 });
   }
 

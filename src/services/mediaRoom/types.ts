@@ -62,7 +62,7 @@ export interface RoomState {
   endCause: EndCause | null;
   camera: DeviceResult;
   microphone: DeviceResult;
-  /** From 0 to 1, several times a second until the call connects. */
+  /** From 0 to 1, several times a second before the call. */
   microphoneLevel: number;
   choices: Choices;
   other: SharedChoices;
@@ -88,7 +88,7 @@ export interface MediaRoom {
   checkDevices(): void;
   /**
    * Agrees to the call: media flows once the specialist has called and both have joined.
-   * It takes effect when the microphone works, and never without one.
+   * It waits for the microphone's check, and lapses if that fails.
    */
   join(): void;
   reconnect(): void;
@@ -96,7 +96,7 @@ export interface MediaRoom {
   /** Hangs up if need be, and releases the devices. */
   close(): void;
 
-  /** Turning the camera on opens it, also when it was denied or missing before. */
+  /** Turning a device on opens it, also when it was denied or missing before. */
   choose(choices: Partial<Choices>): void;
   /** Sounds the ringtone until the returned function is called. */
   ring(): () => void;

@@ -1,5 +1,5 @@
 import { UNFINISHED_STATUSES, type Parsed, type VisitRecord } from '@hemstund/contract';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { paging, toPage } from '../db/paging';
 import { users, type UserRow } from '../db/schema/people';
@@ -10,10 +10,10 @@ import { readVisitSummary, visitSummaryFields, type Summary } from './summary';
 
 const isUpcoming = inArray(visits.status, UNFINISHED_STATUSES);
 
+export const isAbandonedHold = sql`(${inArray(visits.cancelCause, ['hold_expired', 'hold_released'])} is true)`;
+
 /** A hold that came to nothing is no past visit, unless its money came late and went back. */
-const isPast = sql`${not(isUpcoming)} and (
-  ${inArray(visits.cancelCause, ['hold_expired', 'hold_released'])} is not true
-  or ${visitSummaryFields.refund} is not null)`;
+const isPast = and(not(isUpcoming), or(not(isAbandonedHold), isNotNull(visitSummaryFields.refund)));
 
 export async function listVisits(
   { db }: Context,

@@ -1,0 +1,54 @@
+import { expect } from 'vitest';
+import { REASON, type Clinic } from './clinic';
+
+export const PRICE_ORE = 35_000;
+const RETURN_URL = 'hemstund://app/paid';
+const TABLES = ['slots', 'visits', 'charges', 'payments', 'pending_emails', 'tasks', 'queue_entries'];
+
+export const bookingOf = (slot, more = {}) => ({ body: { slotId: slot.id, reason: REASON, ...more } });
+export const checkoutOf = (visit) => ({ params: visit, body: { returnUrl: RETURN_URL } });
+
+export const hold = (patient, slot, more = {}) => patient.call('POST /visits', bookingOf(slot, more));
+export const reread = (person, visit) => person.call('GET /visits/:id', { params: visit });
+export const cancel = (person, visit, body = {}) =>
+  person.call('POST /visits/:id/cancel', { params: visit, body });
+
+export function bookFor(coordinator, patient, slot, more = {}) {
+  const body = { slotId: slot.id, kind: 'booked_by_staff', ...more };
+  return coordinator.call('POST /patients/:id/visits', { params: patient, body });
+}
+
+/** The address of the visit's payment page. */
+export async function openPage(patient, visit): Promise<string> {
+  return (await patient.call('POST /visits/:id/checkout', checkoutOf(visit))).pageUrl;
+}
+
+/** A patient, a specialist, a coordinator and one free slot, three days ahead unless told otherwise. */
+export async function scene(clinic: Clinic, start?) {
+  const specialist = await clinic.specialist();
+  return {
+    specialist,
+    patient: await clinic.patient(),
+    coordinator: await clinic.coordinator(),
+    slot: await clinic.slot(specialist, start),
+    gateway: clinic.standIns.gateway,
+  };
+}
+
+/** What the gateway has taken and not paid back, for each checkout. */
+export const keptOre = (clinic: Clinic) => clinic.standIns.gateway.books().map((each) => each.keptOre);
+
+export const mailSubjects = (clinic: Clinic) =>
+  clinic.standIns.mailbox.received().map((mail) => mail.subject);
+
+export async function rowsOf(clinic: Clinic, table: string, orderBy = 'id') {
+  return (await clinic.db.$client.query(`select * from ${table} order by ${orderBy}`)).rows;
+}
+
+/** Expects the refusal, and that it left slots, visits, money, mail, tasks and the queue as they were. */
+export async function expectRefusal(clinic: Clinic, code: string, person, key, input) {
+  const everything = () => Promise.all(TABLES.map((table) => rowsOf(clinic, table)));
+  const before = await everything();
+  expect(await person.refusal(key, input)).toBe(code);
+  expect(await everything()).toEqual(before);
+}

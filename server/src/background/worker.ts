@@ -34,6 +34,11 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
   const runner = await run({ ...workerOptions(context), concurrency: CONCURRENT_JOBS, parsedCronItems: [] });
   const stopping = new AbortController();
 
+  // graphile-worker does not await its deletion of a finished job, so losing the database just then would end
+  // the process. The job is only left to run again, which is safe.
+  const logRejection = (err: unknown) => context.log.error({ err }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
+
   async function keepSweeping() {
     while (!stopping.signal.aborted) {
       await sweep(context);
@@ -45,5 +50,6 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
   return async () => {
     stopping.abort();
     await Promise.all([sweeping, runner.stop()]);
+    process.off('unhandledRejection', logRejection);
   };
 }

@@ -68,7 +68,7 @@ test(
 
     const desk = await newPhone();
     await openAs(desk, await clinic.coordinator());
- await desk.getByRole('radio', { name: 'Inbox 2' }).click();
+    await desk.getByRole('radio', { name: 'Inbox 2' }).click();
     await button(desk, /Rash on my arm.*Alva Berg.*2 unread/).click();
     await button(desk, 'Open photo 1').click();
     await expect(desk.getByAltText('Photo 1')).toHaveJSProperty('naturalWidth', 2000);

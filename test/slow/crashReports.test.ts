@@ -17,7 +17,12 @@ const WEB_ROOT = resolve('.expo/web-with-crash-reports');
 const MESSAGE = 'The eczema has spread.';
 
 async function buildWithCrashReports() {
-  const env = { ...process.env, NODE_ENV: 'production', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SENTRY_DSN: `http://key@${SENTRY_HOST}/1` };
+  const env = {
+    ...process.env,
+    NODE_ENV: 'production',
+    EXPO_NO_DOTENV: '1',
+    EXPO_PUBLIC_SENTRY_DSN: `http://key@${SENTRY_HOST}/1`,
+  };
   await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/buildWeb.ts', WEB_ROOT], { env });
 }
 
@@ -41,12 +46,17 @@ async function openPhone(baseURL, sentryPort) {
 
 test('a crash is reported with its place in the code, and with no reason, message or personal number', async () => {
   await buildWithCrashReports();
-  const clinic = await startClinic({ settings: { webRoot: WEB_ROOT, crashReportOrigin: `http://${SENTRY_HOST}` } });
+  const clinic = await startClinic({
+    settings: { webRoot: WEB_ROOT, crashReportOrigin: `http://${SENTRY_HOST}` },
+  });
   onTestFinished(clinic.close);
   const { requests, port } = await catchReports();
   const page = await openPhone(clinic.url, port);
   const exceptions = () => requests.flatMap(({ body }) => JSON.parse(body.split('\n')[2]).exception.values);
-  const caughtBy = () => exceptions().map(({ mechanism }) => mechanism.type).join();
+  const caughtBy = () =>
+    exceptions()
+      .map(({ mechanism }) => mechanism.type)
+      .join();
 
   const patient = await clinic.patient();
   const visit = await clinic.book(patient, await clinic.specialist());
@@ -61,7 +71,7 @@ test('a crash is reported with its place in the code, and with no reason, messag
   // React refuses to draw an object, with an error that quotes its keys.
   await page.route('**/threads/*/messages', async (route) => {
     const response = await route.fetch();
- const json = await response.json();
+    const json = await response.json();
     json.items[0].body = { [secrets]: true };
     await route.fulfill({ response, json });
   });
@@ -76,6 +86,11 @@ test('a crash is reported with its place in the code, and with no reason, messag
   await expect.poll(caughtBy, { timeout: 30_000 }).toContain('onunhandledrejection');
   await expect.poll(caughtBy, { timeout: 30_000 }).toContain('onerror');
 
-  expect(exceptions()[0].stacktrace.frames[0]).toMatchObject({ filename: expect.stringMatching(/\.js$/), colno: expect.any(Number) });
-  expect(JSON.stringify(requests)).not.toMatch(new RegExp(`itchy|eczema|my arm|Alva|${patient.personalNumber}|${patient.token}|${visit.id}`, 'i'));
+  expect(exceptions()[0].stacktrace.frames[0]).toMatchObject({
+    filename: expect.stringMatching(/\.js$/),
+    colno: expect.any(Number),
+  });
+  expect(JSON.stringify(requests)).not.toMatch(
+    new RegExp(`itchy|eczema|my arm|Alva|${patient.personalNumber}|${patient.token}|${visit.id}`, 'i'),
+  );
 });

@@ -20,23 +20,27 @@ const expo = (args, cwd = '.') =>
     env: { ...process.env, NODE_ENV: 'production', CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 
-test.for(['ios', 'android'])('the %s bundle compiles for Hermes, and holds only the app', async (platform) => {
-  const output = `${platform}-bundle`;
-  await expo(['export', '--platform', platform, '--source-maps', '--output-dir', join(folder, output)]);
+test.for(['ios', 'android'])(
+  'the %s bundle compiles for Hermes, and holds only the app',
+  async (platform) => {
+    const output = `${platform}-bundle`;
+    await expo(['export', '--platform', platform, '--source-maps', '--output-dir', join(folder, output)]);
 
-  const { bundle } = JSON.parse(await read(`${output}/metadata.json`)).fileMetadata[platform];
-  const { sources } = JSON.parse(await read(`${output}/${bundle}.map`));
-  const ownFiles = sources.filter((file) => /\.tsx?$/.test(file) && !file.includes('/node_modules/'));
+    const { bundle } = JSON.parse(await read(`${output}/metadata.json`)).fileMetadata[platform];
+    const { sources } = JSON.parse(await read(`${output}/${bundle}.map`));
+    const ownFiles = sources.filter((file) => /\.tsx?$/.test(file) && !file.includes('/node_modules/'));
 
-  expect(bundle).toMatch(/\.hbc$/);
-  expect(ownFiles).toContain('/src/services/mediaRoom/webrtc.ts');
-  expect(ownFiles.filter((file) => !/^\/(src\/|contract\/|App\.tsx|index\.ts)/.test(file))).toEqual([]);
-  expect(ownFiles.filter((file) => /\.(web|test)\./.test(file))).toEqual([]);
-});
+    expect(bundle).toMatch(/\.hbc$/);
+    expect(ownFiles).toContain('/src/services/mediaRoom/webrtc.ts');
+    expect(ownFiles.filter((file) => !/^\/(src\/|contract\/|App\.tsx|index\.ts)/.test(file))).toEqual([]);
+    expect(ownFiles.filter((file) => /\.(web|test)\./.test(file))).toEqual([]);
+  },
+);
 
 describe('the generated projects', () => {
   beforeAll(async () => {
-    for (const name of ['app.config.ts', 'package.json', 'assets']) await cp(name, join(folder, name), { recursive: true });
+    for (const name of ['app.config.ts', 'package.json', 'assets'])
+      await cp(name, join(folder, name), { recursive: true });
     await symlink(resolve('node_modules'), join(folder, 'node_modules'));
     await expo(['prebuild', '--no-install'], folder);
   });
@@ -46,10 +50,20 @@ describe('the generated projects', () => {
 
   test('Android asks only for what the app uses', async () => {
     expect(captures(await manifest(), /permission\.(\w+)"\/>/g)).toEqual([
-      'ACCESS_NETWORK_STATE', 'BLUETOOTH', 'BLUETOOTH_CONNECT', 'CAMERA', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'RECORD_AUDIO', 'VIBRATE', 'WAKE_LOCK',
+      'ACCESS_NETWORK_STATE',
+      'BLUETOOTH',
+      'BLUETOOTH_CONNECT',
+      'CAMERA',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'RECORD_AUDIO',
+      'VIBRATE',
+      'WAKE_LOCK',
     ]);
     expect(captures(await manifest(), /permission\.(\w+)" tools:node="remove"/g)).toEqual([
-      'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE',
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 
@@ -63,7 +77,9 @@ describe('the generated projects', () => {
 
   test('iOS explains each permission in both languages', async () => {
     const used = ['Camera', 'Microphone', 'PhotoLibrary'];
-    const [english, swedish] = await Promise.all(['en', 'sv'].map((language) => read(`ios/Hemstund/Supporting/${language}.lproj/InfoPlist.strings`)));
+    const [english, swedish] = await Promise.all(
+      ['en', 'sv'].map((language) => read(`ios/Hemstund/Supporting/${language}.lproj/InfoPlist.strings`)),
+    );
 
     // The local network is for Expo's development client, which takes it out of release builds.
     expect(captures(await infoPlist(), /NS(?!LocalNetwork)(\w+)UsageDescription/g)).toEqual(used);

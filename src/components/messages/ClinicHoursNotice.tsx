@@ -3,5 +3,6 @@ import { Notice } from '../common';
 
 export function ClinicHoursNotice() {
   const { t } = useTranslation();
-  return <Notice quiet icon="clock" title={t('messages.clinicHours')} text={t('common.emergency')} />;
+  const text = `${t('messages.clinicHours')} ${t('common.emergency')}`;
+  return <Notice quiet icon="clock" title={t('messages.anyHour')} text={text} />;
 }

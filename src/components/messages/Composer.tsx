@@ -103,6 +103,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: size.touch / 2,
     backgroundColor: colors.card,
     color: colors.text,
+    outlineColor: colors.primary,
   },
   send: { borderRadius: radius.round, backgroundColor: colors.forward },
 }));

@@ -9,7 +9,6 @@ import { useUser } from '../../hooks/useUser';
 import { space } from '../../theme';
 import { formatDay } from '../../utils/format';
 import { Button, LoadingState, Notice, Text } from '../common';
-import { ClinicHoursNotice } from './ClinicHoursNotice';
 import { MessageBubble } from './MessageBubble';
 import { RefusalNotice } from './RefusalNotice';
 
@@ -60,13 +59,7 @@ export function MessageList({ messages, history, patient, onDiscarded }: Props) 
       maintainVisibleContentPosition={FOLLOW_THE_END}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={<Earlier history={history} />}
-      ListFooterComponent={
-        awaitsReply ? (
-          <View style={styles.item}>
-            <ClinicHoursNotice />
-          </View>
-        ) : null
-      }
+      ListFooterComponent={awaitsReply ? <WhatHappensNext /> : null}
     />
   );
 }
@@ -98,6 +91,15 @@ function Earlier({ history }: Pick<OpenThread, 'history'>) {
         </Notice>
       )}
     </View>
+  );
+}
+
+function WhatHappensNext() {
+  const { t } = useTranslation();
+  return (
+    <Text variant="secondary" centered style={styles.item}>
+      {t('messages.clinicHours')} {t('common.emergency')}
+    </Text>
   );
 }
 

@@ -51,13 +51,14 @@ type ListedThread = Pick<Thread, 'id' | 'subject' | 'lastMessageAt'> & Partial<T
 function ThreadCard({ thread, now, onOpen }: Props & { thread: ListedThread; now: Date }) {
   const { t } = useTranslation();
   const from = useUser().role === 'patient' ? undefined : thread.patient?.name;
+  const subject = thread.subject || t('messages.conversation');
   const when = formatDayAndTime(thread.lastMessageAt, now);
   return (
     <Card onPress={() => onOpen(thread.id)}>
       <CardRow
         leading={from ? <Initials name={from} /> : <IconTile icon="message-circle" />}
-        title={thread.subject || t('messages.conversation')}
-        subtitle={from ? `${from}\n${when}` : when}
+        title={from ?? subject}
+        subtitle={from ? `${subject}\n${when}` : when}
         trailing={<ThreadBadge {...thread} />}
       />
     </Card>

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { sqlite } from '../../../test/app/device';
 import { inMinutes, onePage, refusal, renderScreen, USERS } from '../../../test/app/render';
 import { useUser } from '../../hooks/useUser';
@@ -26,6 +27,8 @@ const REPLY = {
   attachmentUrls: [],
   sentAt: inMinutes(-5),
 };
+
+beforeAll(() => void (AppState.currentState = 'active'));
 
 const withOutbox = (Screen) =>
   function WithOutbox(props) {
@@ -59,13 +62,17 @@ test('a new thread needs a subject, and can be written offline', async () => {
   await type('Subject', ' Rash ');
   await press('Send');
   await waitFor(() => expect(route().name).toBe('Thread'));
-  expect(JSON.parse(await userStorage(USERS.patient.id).getItem('outbox'))).toMatchObject([{ body: 'It itches.', thread: { id: route().params.threadId, subject: 'Rash' } }]);
+  expect(JSON.parse(await userStorage(USERS.patient.id).getItem('outbox'))).toMatchObject([
+    { body: 'It itches.', thread: { id: route().params.threadId, subject: 'Rash' } },
+  ]);
 });
 
 test('a thread names who replied, and marks the reply read', async () => {
   const { server } = await openThread();
   expect(await screen.findByText(/Nils Dahl at the clinic · 08:55/)).toBeOnTheScreen();
-  await waitFor(() => expect(server.calls('POST /threads/:id/read')).toMatchObject([{ body: { lastSeenId: REPLY.id } }]));
+  await waitFor(() =>
+    expect(server.calls('POST /threads/:id/read')).toMatchObject([{ body: { lastSeenId: REPLY.id } }]),
+  );
 });
 
 test('a refused message says why, and is deleted only after a question', async () => {

@@ -14,7 +14,8 @@ let server;
 let stop;
 
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
-const write = (body, thread = THREAD, photos = []) => queueMessage(USERS.patient.id, thread, { body, photos });
+const write = (body, thread = THREAD, photos = []) =>
+  queueMessage(USERS.patient.id, thread, { body, photos });
 const sent = () => server.calls(SEND).map(({ body }) => body.body);
 const pending = () => useOutbox.getState().pending;
 
@@ -49,28 +50,34 @@ test('messages written offline leave on reconnect, one at a time and in order', 
   expect(pending()).toMatchObject([{ body: 'two', pendingLocal: true }]);
 });
 
-test.each(['unreachable', 'server_fault', 'too_many_requests'])('after %s, the same message is sent again before the next', async (code) => {
-  server.replies[SEND] = jest.fn(() => ACCEPTED).mockReturnValueOnce(refusal(code));
-  await Promise.all([write('one'), write('two')]);
-  await pass();
-  reportReachable(true);
-  await pass(5000);
+test.each(['unreachable', 'server_fault', 'too_many_requests'])(
+  'after %s, the same message is sent again before the next',
+  async (code) => {
+    server.replies[SEND] = jest.fn(() => ACCEPTED).mockReturnValueOnce(refusal(code));
+    await Promise.all([write('one'), write('two')]);
+    await pass();
+    reportReachable(true);
+    await pass(5000);
 
-  const [first, again] = server.calls(SEND);
-  expect(sent()).toEqual(['one', 'one', 'two']);
-  expect(again.body.id).toBe(first.body.id);
-  expect(pending()).toEqual([]);
-});
+    const [first, again] = server.calls(SEND);
+    expect(sent()).toEqual(['one', 'one', 'two']);
+    expect(again.body.id).toBe(first.body.id);
+    expect(pending()).toEqual([]);
+  },
+);
 
 test('a refused message keeps its text, and the next one starts the thread in its place', async () => {
   const newThread = { ...THREAD, isNew: true };
-  server.replies['POST /threads'] = ({ body }) => (body.message.photos.length > 0 ? refusal('photo_unreadable') : ACCEPTED);
+  server.replies['POST /threads'] = ({ body }) =>
+    body.message.photos.length > 0 ? refusal('photo_unreadable') : ACCEPTED;
   await Promise.all([write('one', newThread, ['photo']), write('two', newThread), write('three', newThread)]);
   await pass(60_000);
 
   expect(server.calls('POST /threads').map(({ body }) => body.message.body)).toEqual(['one', 'two']);
   expect(sent()).toEqual(['three']);
-  expect(pending()).toMatchObject([{ body: 'one', photos: ['photo'], refusal: 'photo_unreadable', thread: THREAD }]);
+  expect(pending()).toMatchObject([
+    { body: 'one', photos: ['photo'], refusal: 'photo_unreadable', thread: THREAD },
+  ]);
 });
 
 test('a message outlasts an expired session, and nobody else sees or sends it', async () => {

@@ -7,6 +7,8 @@ export { expectAccessible } from './accessibility';
 
 /** Chromium itself reports each refused or cut request. Those are what many tests are about. */
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+/** Paper's dialogs and snackbar ask for native animation on every platform. */
+const PAPER_NOISE = /^Animated: `useNativeDriver` is not supported/;
 
 interface Fixtures {
   clinic: Clinic;
@@ -32,7 +34,8 @@ export const test = base.extend<Fixtures>({
         .on('pageerror', (error) => complaints.push(String(error.stack)))
         .on('console', (message) => {
           const isComplaint =
-            ['error', 'warning'].includes(message.type()) && !NETWORK_NOISE.test(message.text());
+            ['error', 'warning'].includes(message.type()) &&
+            ![NETWORK_NOISE, PAPER_NOISE].some((noise) => noise.test(message.text()));
           if (isComplaint && page.url().startsWith(clinic.url)) complaints.push(message.text());
         }),
     );

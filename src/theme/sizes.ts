@@ -35,6 +35,7 @@ export const size = {
   /** The narrowest screen on which two cards stand side by side. */
   twoColumns: 350,
   dialog: 420,
+  pane: 480,
   column: 600,
   /** The window's width from which two lists stand side by side. */
   twoLists: 900,

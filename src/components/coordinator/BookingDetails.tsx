@@ -31,6 +31,8 @@ export function BookingDetails({ control, start, partner }: Props) {
   return (
     <>
       <SegmentedControl label={t('visits.facts.kind')} options={kinds} value={value} onChange={onChange} />
+      <Notice quiet icon="credit-card" text={payer} />
+      <CancellationNotice start={start} />
       <FormField
         multiline
         control={control}
@@ -39,8 +41,6 @@ export function BookingDetails({ control, start, partner }: Props) {
         hint={t('coordinator.book.reasonHint')}
         maxCharacters={REASON_MAX_CHARACTERS}
       />
-      <Notice quiet icon="credit-card" text={payer} />
-      <CancellationNotice start={start} />
     </>
   );
 }

@@ -31,6 +31,7 @@ export function NoShowButton({ visit, now }: { visit: VisitSummary; now: Instant
           price: formatPrice(visit.priceSek),
         })}
         confirmLabel={t('coordinator.visit.noShowConfirm')}
+        dismissLabel={t('visits.cancel.keep')}
         busy={mark.isPending}
         error={mark.error}
         onConfirm={() => mark.mutate({ params: { id: visit.id } })}

@@ -1,9 +1,10 @@
-import type { FreeSlot, Specialty, VisitSummary } from '@hemstund/contract';
+import type { FreeSlot, Offer, Specialty, VisitSummary } from '@hemstund/contract';
 import { useTranslation } from 'react-i18next';
 import { capitalize, formatDayAndTime, specialtyName } from '../../utils/format';
 import { SlotPicker } from '../booking/SlotPicker';
 import { SpecialistPicker } from '../booking/SpecialistPicker';
 import { SpecialtyPicker } from '../booking/SpecialtyPicker';
+import { Heading } from '../common';
 import { ChoiceRow } from './ChoiceRow';
 
 /** With whom and when, chosen in this order. */
@@ -19,28 +20,28 @@ interface Props {
 }
 
 /** Asks for the first thing that is still to be chosen. */
-export function OfferPicker({ choice: { specialty, specialist }, onChange }: Props) {
-  if (specialist)
+export function OfferPicker({ choice, onChange }: Props) {
+  const { t } = useTranslation();
+  const takeOffer = ({ specialist, ...slot }: Offer) =>
+    onChange({ specialty: specialist.specialty, specialist, slot });
+
+  if (choice.specialist) {
     return (
-      <SlotPicker
-        specialistId={specialist.id}
-        onChoose={(slot) => onChange({ specialty, specialist, slot })}
-      />
+      <SlotPicker specialistId={choice.specialist.id} onChoose={(slot) => onChange({ ...choice, slot })} />
     );
-  if (specialty)
-    return (
-      <SpecialistPicker
-        specialty={specialty}
-        onChoose={(chosen) => onChange({ specialty, specialist: chosen })}
-      />
-    );
+  }
   return (
-    <SpecialtyPicker
-      onChoose={(chosen) => onChange({ specialty: chosen })}
-      onFirstAvailable={(offer) =>
-        onChange({ specialty: offer.specialist.specialty, specialist: offer.specialist, slot: offer })
-      }
-    />
+    <>
+      <Heading>{t(choice.specialty ? 'booking.steps.specialist' : 'booking.steps.specialty')}</Heading>
+      {choice.specialty ? (
+        <SpecialistPicker
+          specialty={choice.specialty}
+          onChoose={(specialist) => onChange({ ...choice, specialist })}
+        />
+      ) : (
+        <SpecialtyPicker onChoose={(specialty) => onChange({ specialty })} onFirstAvailable={takeOffer} />
+      )}
+    </>
   );
 }
 

@@ -8,11 +8,11 @@ import {
 } from '@hemstund/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, QueryView, Screen, Text } from '../../components/common';
+import { Button, Card, Notice, QueryView, Screen, Text } from '../../components/common';
 import { NoShowButton } from '../../components/coordinator/NoShowButton';
+import { PatientRecord } from '../../components/specialist/PatientRecord';
 import { CancelVisitDialog } from '../../components/visits/CancelVisitDialog';
 import { VisitFacts } from '../../components/visits/VisitFacts';
-import { VisitRecordCard } from '../../components/visits/VisitRecordCard';
 import { useNow } from '../../hooks/useNow';
 import { useVisit } from '../../hooks/useVisit';
 import type { StackProps } from '../../navigation/routes';
@@ -34,7 +34,9 @@ export function VisitAdminScreen({ route }: StackProps<'VisitAdmin'>) {
           <>
             {visit.status === 'no_show' && <Notice text={t('coordinator.visit.noShowDone')} />}
             <VisitFacts forStaff visit={visit} />
-            <VisitRecordCard visitId={visit.id} />
+            <Card>
+              <PatientRecord visitId={visit.id} />
+            </Card>
             {!isFinished(visit.status) && <CancelButtons visit={visit} now={now} />}
           </>
         )}

@@ -22,7 +22,7 @@ export const coordinator: typeof english = {
     emptyText: 'Återbesök att boka och misslyckade återbetalningar visas här.',
     follow_up: {
       title: 'Återbesök behövs',
-      text: '{{specialist}} vill följa upp besöket {{day}}.',
+      text: 'Efter besöket {{day}} vill {{specialist}} att ett återbesök bokas.',
       close: 'Avsluta utan att boka',
       closeText: 'Inget återbesök bokas åt {{name}}, och uppgiften försvinner från listan.',
     },

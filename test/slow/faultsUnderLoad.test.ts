@@ -32,7 +32,10 @@ test('patients book, pay, write and cancel while connections are cut and a serve
       const page = await persist(patient, (client) => openPage(client, visit));
       await gateway.pay(page);
       await persist(patient, (client) => client.call('POST /threads', message));
-      if (cancels) await persist(patient, (client) => cancel(client, visit));
+      if (cancels) {
+        await persist(patient, (client) => client.call('POST /visits/:id/payment-check', { params: visit }));
+        await persist(patient, (client) => cancel(client, visit));
+      }
       return { patient, visit, page, cancels };
     }),
   );

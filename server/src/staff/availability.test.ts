@@ -70,11 +70,11 @@ test('on the day the clocks go back, the repeated hour gets its slots twice', as
   const day = '2027-10-31';
   const [specialist, other] = [await clinic.specialist(), await clinic.specialist()];
 
-  await add(specialist, day, '1:40', '3:20');
+  await add(specialist, day, '2', '3:20');
   await add(specialist, day, '9');
   await add(other, day, '0', '24');
 
-  expect(await startsOn(specialist, day)).toBe('23:40 00:00 00:20 00:40 01:00 01:20 01:40 02:00 08:00');
+  expect(await startsOn(specialist, day)).toBe('00:00 00:20 00:40 01:00 01:20 01:40 02:00 08:00');
   expect((await startsOn(other, day)).split(' ')).toHaveLength(25 * 3);
 });
 

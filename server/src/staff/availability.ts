@@ -3,6 +3,7 @@ import { minuteOfDay } from '@hemstund/contract/schemas';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
+import { subHours } from 'date-fns/subHours';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { slots } from '../db/schema/visits';
@@ -19,12 +20,12 @@ export function listOwnSlots({ db }: Context, specialistId: string, day: ClinicD
     .orderBy(slots.start);
 }
 
-/** A time in the hour that the clocks skip each spring counts as the moment they jump. */
+/** The first moment that the clocks show this time. One that they skip in spring counts as the moment they jump. */
 function instantOf(day: ClinicDay, time: string): Date {
   const minute = minuteOfDay(time);
   const instant = clinicInstant(day, minute);
-  const exists = lightFormat(inClinicZone(instant), 'HH:mm') === time;
-  return exists ? instant : clinicInstant(day, minute - (minute % 60));
+  const showsTime = (moment: Date) => lightFormat(inClinicZone(moment), 'HH:mm') === time;
+  return [subHours(instant, 1), instant].find(showsTime) ?? clinicInstant(day, minute - (minute % 60));
 }
 
 /** Steps in elapsed time, so the night the clocks change gets three slots more or fewer. */

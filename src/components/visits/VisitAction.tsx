@@ -1,6 +1,7 @@
 import { canJoin, JOIN_OPENS_MINUTES, type Instant, type VisitSummary } from '@hemstund/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useEnterCall } from '../../hooks/useMeeting';
 import { Button } from '../common';
 
 /** Whether there is something for the patient to do right now: pay, wait in the queue, or meet. */
@@ -11,6 +12,7 @@ export const isActionable = (visit: VisitSummary, now: Instant) =>
 export function VisitAction({ visit, now }: { visit: VisitSummary; now: Instant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const enterCall = useEnterCall();
   const visitId = visit.id;
 
   if (visit.status === 'pending_payment') {
@@ -23,20 +25,18 @@ export function VisitAction({ visit, now }: { visit: VisitSummary; now: Instant 
       />
     );
   }
+  if (visit.status === 'in_call' && visit.answeredAt) {
+ return <Button needsConnection icon="video" label={t('visits.returnToCall')} onPress={() => enterCall(visitId)} />;
+}
   return (
     <Button
       needsConnection
       icon="video"
-      label={t(meetingLabel(visit))}
+      label={t(visit.scheduledAt ? 'visits.goToMeeting' : 'visits.goToWaitingRoom')}
       disabledReason={!isActionable(visit, now) && t('visits.opensLater', { minutes: JOIN_OPENS_MINUTES })}
       onPress={() => navigation.navigate('Meeting', { visitId })}
     />
   );
-}
-
-function meetingLabel({ status, scheduledAt, answeredAt }: VisitSummary) {
-  if (status === 'in_call' && answeredAt) return 'visits.returnToCall';
-  return scheduledAt ? 'visits.goToMeeting' : 'visits.goToWaitingRoom';
 }
 
 export function TestDevicesButton({ visitId }: { visitId: string }) {

@@ -25,7 +25,8 @@ export const useSpecialties = () => useApiQuery('GET /specialties');
 export const useSpecialists = (specialty: Specialty) =>
   useApiQuery('GET /specialties/:specialty/specialists', { params: { specialty } });
 
-export const useSlot = (id: string) => useApiQuery('GET /slots/:id', { params: { id } });
+/** Never from memory: a slot that was taken a minute ago may be free again. */
+export const useSlot = (id: string) => useApiQuery('GET /slots/:id', { params: { id } }, { gcTime: 0 });
 
 /** A specialist's free slots by day, a week at a time. */
 export function useFreeSlots(specialistId: string) {

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@hemstund/contract';
+import { SECOND_MS, type VisitSummary } from '@hemstund/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { paymentReturnUrl, showPaymentPage } from '../services/paymentPage';
@@ -8,15 +8,19 @@ import { useVisitMutation } from './useVisit';
 
 const CHECK_EVERY_MS = 5 * SECOND_MS;
 
-/** Opens a visit's payment page, and has the server look the payment up for as long as it is mounted. */
-export function useCardPayment(visitId: string) {
-  const params = { id: visitId };
+/** Opens a visit's payment page, and has the server look the payment up while it may be under way. */
+export function useCardPayment({ id, status }: VisitSummary) {
+  const params = { id };
   const checkout = useApiMutation('POST /visits/:id/checkout', { stale: ['GET /visits/:id'] });
   const check = useVisitMutation('POST /visits/:id/payment-check');
   const [blockedUrl, setBlockedUrl] = useState<string | null>(null);
 
   // The gateway may never call back. Whatever a look-up finds reaches the screens as a socket event.
-  useQuery({ ...routeQuery('POST /visits/:id/payment-check', { params }), refetchInterval: CHECK_EVERY_MS });
+  useQuery({
+    ...routeQuery('POST /visits/:id/payment-check', { params }),
+    enabled: status === 'pending_payment' || checkout.isSuccess,
+    refetchInterval: CHECK_EVERY_MS,
+  });
 
   function show(pageUrl: string) {
     setBlockedUrl(null);

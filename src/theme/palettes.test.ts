@@ -26,7 +26,9 @@ test.each([
     [colors.onHeader, colors.headerTo],
     [colors.textSecondary, colors.page],
     [colors.textSecondary, colors.card],
-    ...Object.values(colors.tones).flatMap(({ ink, tint }) => [tint, colors.page, colors.card].map((ground) => [ink, ground])),
+    ...Object.values(colors.tones).flatMap(({ ink, tint }) =>
+      [tint, colors.page, colors.card].map((ground) => [ink, ground]),
+    ),
   ];
   expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
 });

@@ -1,11 +1,14 @@
-import { emailLog } from '../../server/src/db/schema/visits';
+import { emailLog } from '../../server/src/db/schema/mail';
 import { REASON } from '../support/clinic';
 import { openPaymentPage, reachLastStep, reasonField, shown, standing } from './support/booking';
 import { button } from './support/call';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/signIn';
 
-test('a patient chooses specialist and time, and pays after five taps @acceptance-02', async ({ page, clinic }) => {
+test('a patient chooses specialist and time, and pays after five taps @acceptance-02', async ({
+  page,
+  clinic,
+}) => {
   await clinic.slot(await clinic.specialist(), '2027-02-04T09:00:00Z');
   await openAs(page, await clinic.patient());
 
@@ -26,14 +29,19 @@ test('a patient chooses specialist and time, and pays after five taps @acceptanc
   await expect.poll(() => paymentPage.isClosed()).toBe(true);
   await expectAccessible(page);
   expect(await standing(clinic)).toEqual({ visits: ['scheduled'], slots: ['booked'], keptSek: 350 });
-  await expect.poll(() => clinic.db.select().from(emailLog)).toMatchObject([{ type: 'confirmation', status: 'sent' }]);
+  await expect
+    .poll(() => clinic.db.select().from(emailLog))
+    .toMatchObject([{ type: 'confirmation', status: 'sent' }]);
 
   // The steps are gone from the history, so going back cannot book again.
   await page.goBack();
   await expect(page.getByRole('timer', { name: 'Starts in 3 days' })).toBeVisible();
 });
 
-test('First available reaches the payment page in three presses, by keyboard alone', async ({ page, clinic }) => {
+test('First available reaches the payment page in three presses, by keyboard alone', async ({
+  page,
+  clinic,
+}) => {
   await clinic.slot(await clinic.specialist(), '2027-02-04T09:00:00Z');
   await clinic.slot(await clinic.specialist({ givenName: 'Omar' }), '2027-02-01T14:00:00Z');
   await openAs(page, await clinic.patient());
@@ -84,7 +92,11 @@ test('choices outlast going back, a reload and a time that was just taken', asyn
   });
   await button(page, 'Confirm and pay 350 SEK').click();
   await expect(shown(page, 'what you wrote is kept')).toBeVisible();
-  expect(await standing(clinic)).toEqual({ visits: ['pending_payment'], slots: ['free', 'held'], keptSek: 0 });
+  expect(await standing(clinic)).toEqual({
+    visits: ['pending_payment'],
+    slots: ['free', 'held'],
+    keptSek: 0,
+  });
 
   await button(page, /^Thursday 4 February at 10:00/).click();
   await expect(reasonField(page)).toHaveValue(REASON);

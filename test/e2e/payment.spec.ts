@@ -8,7 +8,10 @@ import { openAs } from './support/signIn';
 
 const PAID_ONCE = { visits: ['scheduled'], slots: ['booked'], keptSek: 350 };
 
-test('ten minutes without paying free the slot, as does giving it up @acceptance-03', async ({ page, clinic }) => {
+test('ten minutes without paying free the slot, as does giving it up @acceptance-03', async ({
+  page,
+  clinic,
+}) => {
   await reachLastStep(page, clinic);
   await (await openPaymentPage(page)).close();
   await expect(page.getByRole('timer', { name: /^9:\d\d left to pay/ })).toBeVisible();
@@ -49,7 +52,11 @@ test('after a restart Home offers Finish payment, which needs no callback', asyn
   expect(await standing(clinic)).toEqual(PAID_ONCE);
 });
 
-test('a connection lost while booking, and again while paying, costs once', async ({ page, context, clinic }) => {
+test('a connection lost while booking, and again while paying, costs once', async ({
+  page,
+  context,
+  clinic,
+}) => {
   await reachLastStep(page, clinic);
 
   // The server takes the booking, but its reply never arrives.

@@ -13,7 +13,7 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'kind'> {
 /** The button that opens the payment page, with whatever went wrong the last time. */
 export function PayByCard({ visit, label, kind, openAtOnce }: Props) {
   const { t } = useTranslation();
-  const payment = useCardPayment(visit.id);
+  const payment = useCardPayment(visit);
   const declined = visit.charge?.status === 'failed';
   const open = useEffectEvent(payment.open);
 

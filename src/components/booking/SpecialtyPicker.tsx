@@ -60,12 +60,10 @@ function SpecialtyCard({
         >
           <Icon name="zap" tone="forward" size={size.iconSmall} />
           <View style={styles.words}>
-            <Text variant="label" tone="forward">
+            <Text variant="label" tone="primary">
               {t('booking.firstAvailable')}
             </Text>
-            <Text variant="secondary" tone="forward">
-              {when}
-            </Text>
+            <Text variant="label">{when}</Text>
           </View>
         </Touchable>
       ) : (
@@ -96,5 +94,5 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  shortcut: { backgroundColor: colors.tones.forward.tint },
+  shortcut: { backgroundColor: colors.page },
 }));

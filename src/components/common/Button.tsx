@@ -9,7 +9,8 @@ import { Touchable } from './Touchable';
 const looks = ({ tones, ...colors }: Palette) => ({
   forward: { ink: colors.onForward, tint: colors.forward },
   secondary: tones.primary,
-  danger: tones.error,
+  // Outlined, since a red tint would pass for the staff's coral one.
+  danger: { ink: tones.error.ink, tint: undefined },
   text: { ink: tones.primary.ink, tint: undefined },
 });
 
@@ -41,7 +42,10 @@ export function Button({ label, kind = 'forward', icon, compact, busy, ...props 
         disabled={Boolean(reason || busy)}
         aria-label={props.spokenLabel ?? label}
         aria-busy={busy}
-        style={[cx(styles, 'pill', { compact }), { backgroundColor: tint }]}
+        style={[
+          cx(styles, 'pill', { compact, outlined: kind === 'danger' && !reason }),
+          { backgroundColor: tint, borderColor: ink },
+        ]}
       >
         {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={ink} />}
         <Text variant={compact ? 'label' : 'strong'} centered style={{ color: ink }}>
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.pill,
   },
+  outlined: { borderWidth: size.rule },
   compact: { minHeight: size.touch, paddingHorizontal: space.lg },
   round: {
     width: size.touch,

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, size, softShadow, space, themedStyles } from '../../theme';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { cx, radius, size, softShadow, space, themedStyles } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,6 +22,9 @@ export function Card({ onPress, disabled, style, children }: CardProps) {
   );
 }
 
+/** From this text size on, names need the room that the tile would take. */
+const LARGE_TEXT_SCALE = 1.5;
+
 interface CardRowProps {
   title: string;
   subtitle?: string | null;
@@ -34,11 +37,12 @@ interface CardRowProps {
 
 export function CardRow({ title, subtitle, leading, trailing, chevron }: CardRowProps) {
   const styles = useStyles();
+  const largeText = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
   return (
     <View style={styles.row}>
-      {leading}
+      {!largeText && leading}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={cx(styles, 'words', { largeText })}>
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>
@@ -60,5 +64,6 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: size.textColumn },
+  largeText: { flexBasis: '100%' },
   trailing: { maxWidth: '100%' },
 }));

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { Dialog } from 'react-native-paper';
-import { size, space } from '../../theme';
+import { size, space, themedStyles } from '../../theme';
 import { Button } from './Button';
 import { ErrorNotice } from './Notice';
 import { Heading, Text } from './Text';
@@ -15,6 +15,7 @@ interface DialogProps extends PropsWithChildren {
 
 /** Paper draws the dialog. The modal around it keeps the focus inside, and answers Escape and Android's back. */
 export function PlainDialog({ visible, title, onDismiss, children }: DialogProps) {
+  const styles = useStyles();
   return (
     <Modal visible={visible} transparent statusBarTranslucent onRequestClose={onDismiss} aria-label={title}>
       <Dialog visible onDismiss={onDismiss} dismissable={false} style={styles.dialog}>
@@ -57,8 +58,16 @@ export function ConfirmDialog({ visible, title, text, onDismiss, children, ...pr
   );
 }
 
-const styles = StyleSheet.create({
-  dialog: { width: '90%', maxWidth: size.dialog, maxHeight: '90%', alignSelf: 'center', marginHorizontal: 0 },
+const useStyles = themedStyles((colors) => ({
+  dialog: {
+    borderWidth: size.rule,
+    borderColor: colors.rule,
+    width: '90%',
+    maxWidth: size.dialog,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+  },
   scroller: { marginTop: 0 },
   content: { gap: space.md, padding: space.xl },
-});
+}));

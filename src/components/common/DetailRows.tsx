@@ -23,7 +23,9 @@ export function DetailRows({ rows, ruledAbove }: { rows: Detail[]; ruledAbove?: 
               {icon && <Icon name={icon} tone="primary" size={size.iconSmall} />}
               <Text variant="secondary">{label}</Text>
             </View>
-            <Text variant="label">{value}</Text>
+            <Text variant="label" style={styles.value}>
+              {value}
+            </Text>
           </View>
         ))}
     </View>
@@ -32,11 +34,12 @@ export function DetailRows({ rows, ruledAbove }: { rows: Detail[]; ruledAbove?: 
 
 const useStyles = themedStyles((colors) => ({
   rows: { gap: space.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   ruled: {
     paddingTop: space.md,
     borderTopWidth: size.rule,
     borderTopColor: colors.rule,
   },
+  value: { flexGrow: 1, textAlign: 'right' },
   label: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
 }));

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useColors, type IconName, type Tone } from '../../theme';
+import { FRAME_TEXT_SCALE, radius, space, useColors, type IconName, type Tone } from '../../theme';
 import { errorText } from '../../utils/errorText';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,12 +21,23 @@ interface Props extends PropsWithChildren {
   icon?: IconName;
   /** For a text that always stands there, and so is no news to announce. */
   quiet?: boolean;
+  /** For a notice that does not scroll away, whose text may therefore grow only a little. */
+  pinned?: boolean;
 }
 
-export function Notice({ text, title, kind = 'info', icon = KINDS[kind].icon, quiet, children }: Props) {
+export function Notice({
+  text,
+  title,
+  kind = 'info',
+  icon = KINDS[kind].icon,
+  quiet,
+  pinned,
+  children,
+}: Props) {
   const { tone } = KINDS[kind];
   const { tones } = useColors();
   const live = { role: kind === 'error' ? 'alert' : 'status', 'aria-live': 'polite' } as const;
+  const words = { tone, maxFontSizeMultiplier: pinned ? FRAME_TEXT_SCALE : undefined };
   useAnnouncement(quiet ? null : [title, text].filter(Boolean).join('. '));
 
   return (
@@ -35,11 +46,11 @@ export function Notice({ text, title, kind = 'info', icon = KINDS[kind].icon, qu
         <Icon name={icon} tone={tone} />
         <View style={styles.words}>
           {title ? (
-            <Text variant="label" tone={tone}>
+            <Text variant="label" {...words}>
               {title}
             </Text>
           ) : null}
-          <Text variant="secondary" tone={tone}>
+          <Text variant="secondary" {...words}>
             {text}
           </Text>
         </View>
@@ -61,6 +72,7 @@ export function EmergencyNotice() {
 
 const styles = StyleSheet.create({
   notice: {
+    alignSelf: 'stretch',
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cx, size, space, themedStyles } from '../../theme';
+import { EdgeFade } from './EdgeFade';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 
@@ -46,6 +47,7 @@ export function Screen({ scroll = true, wide, footer, updatedAt, children, ...he
         )}
         {footer ? (
           <View style={column}>
+            <EdgeFade />
             <View style={styles.footer}>{footer}</View>
           </View>
         ) : null}

@@ -36,7 +36,12 @@ export function ScreenHeader({
   const colors = useColors();
   const styles = useStyles();
   const subtitle = step ? t('common.step', step) : props.subtitle;
-  const words = { centered: !root, style: styles.words, maxFontSizeMultiplier: FRAME_TEXT_SCALE };
+  const words = {
+    centered: !root,
+    numberOfLines: 2,
+    style: styles.words,
+    maxFontSizeMultiplier: FRAME_TEXT_SCALE,
+  };
 
   return (
     <LinearGradient
@@ -111,7 +116,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.headerGlow,
   },
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm, paddingVertical: space.md },
-  root: { paddingLeft: space.xl, paddingVertical: space.xl },
+  root: { paddingLeft: space.xl, paddingTop: space.lg, paddingBottom: space.xl },
   side: {
     minWidth: size.touch,
     minHeight: size.touch,

@@ -23,7 +23,7 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={cx(styles, 'segment', { chosen })}
+            style={cx(styles, 'segment', { chosen, half: options.length === 2 })}
           >
             <Text variant="label" centered style={chosen && styles.chosenText}>
               {option.label}
@@ -53,6 +53,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.pill,
   },
+  half: { minWidth: '48%' },
   chosen: { backgroundColor: colors.primary },
   chosenText: { color: colors.onPrimary },
 }));

@@ -4,7 +4,7 @@ import { hideSnackbar, useSnackbar } from '../../store/snackbar';
 import { radius, size, space } from '../../theme';
 import { useAnnouncement } from './useAnnouncement';
 
-const SHOWN_MS = 5000;
+const SHOWN_MS = 4000;
 
 /** Draws what `showSnackbar` says, clear of the tab bar and of a screen's pinned action. */
 export function SnackbarHost() {

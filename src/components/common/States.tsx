@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,
-    paddingVertical: space.xl,
+    paddingVertical: space.md,
   },
   words: { gap: space.xs, maxWidth: '100%' },
 });

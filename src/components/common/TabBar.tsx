@@ -13,6 +13,7 @@ import {
   type IconName,
 } from '../../theme';
 import { CountBadge } from './Badge';
+import { EdgeFade } from './EdgeFade';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,6 +32,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
   return (
     <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+      <EdgeFade />
       <View role="tablist" style={styles.pill}>
         {state.routes.map((route, index) => {
           const {

@@ -2,7 +2,7 @@ import { countCharacters } from '@hemstund/contract';
 import { useId, type Ref } from 'react';
 import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { cx, radius, size, space, themedStyles } from '../../theme';
+import { cx, radius, size, space, themedStyles, typeScale } from '../../theme';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -62,7 +62,12 @@ const useStyles = themedStyles((colors) => ({
   field: { gap: space.xs },
   input: { backgroundColor: colors.card },
   readOnly: { backgroundColor: colors.tones.neutral.tint },
-  textArea: { minHeight: size.textArea, paddingTop: space.md, paddingBottom: space.md },
+  textArea: {
+    lineHeight: typeScale.body.lineHeight,
+    minHeight: size.textArea,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+  },
   outline: { borderRadius: radius.tile },
   below: { flexDirection: 'row', gap: space.md },
   help: { flex: 1 },

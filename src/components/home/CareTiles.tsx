@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOpenDropIns } from '../../hooks/booking';
 import { useConnection } from '../../store/connection';
 import { size, space, type IconName, type Tone } from '../../theme';
-import { Badge, Card, IconTile, Text } from '../common';
+import { Badge, Card, CardRow, Icon, IconTile, Text } from '../common';
 
 /** The ways to get care. Those that need the server are disabled while it is out of reach. */
 export function CareTiles() {
@@ -27,13 +27,11 @@ export function CareTiles() {
       <Tile
         icon="message-circle"
         title={t('home.messages')}
-        hint={t('home.messagesHint')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Messages' })}
       />
       <Tile
         icon="calendar"
         title={t('visits.title')}
-        hint={t('home.visitsHint')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Visits' })}
       />
     </View>
@@ -65,7 +63,8 @@ interface TileProps {
   icon: IconName;
   tone?: Tone;
   title: string;
-  hint: string;
+  /** Without one, the tile is a single line. */
+  hint?: string;
   badge?: ReactNode;
   offline?: boolean;
   onPress: () => void;
@@ -75,13 +74,31 @@ function Tile({ icon, tone, title, hint, badge, offline, onPress }: TileProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const twoFit = width / fontScale >= size.twoColumns;
+  const card = { onPress, disabled: offline, style: twoFit ? styles.half : styles.whole };
+  const tile = <IconTile icon={icon} tone={offline ? 'neutral' : tone} />;
+  const subtitle = offline ? t('home.needsConnection') : hint;
 
+  if (!twoFit)
+    return (
+      <Card {...card}>
+        <CardRow leading={tile} title={title} subtitle={subtitle} trailing={badge} />
+      </Card>
+    );
+  if (!subtitle)
+    return (
+      <Card {...card}>
+        <View style={styles.line}>
+          <Icon name={icon} tone="primary" />
+          <Text variant="label">{title}</Text>
+        </View>
+      </Card>
+    );
   return (
-    <Card onPress={onPress} disabled={offline} style={twoFit ? styles.half : styles.whole}>
-      <IconTile icon={icon} tone={offline ? 'neutral' : tone} />
+    <Card {...card}>
+      {tile}
       <View>
         <Text variant="strong">{title}</Text>
-        <Text variant="secondary">{offline ? t('home.needsConnection') : hint}</Text>
+        <Text variant="secondary">{subtitle}</Text>
       </View>
       <View style={styles.badge}>{badge}</View>
     </Card>
@@ -92,5 +109,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   half: { flexGrow: 1, flexBasis: '40%' },
   whole: { width: '100%' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   badge: { position: 'absolute', top: space.lg, right: space.lg },
 });

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { radius, size, space, themedStyles } from '../../theme';
 import { formatDayAndTime } from '../../utils/format';
+import { PayByCard } from '../booking/PayByCard';
 import { Card, Heading, Text, Touchable } from '../common';
 import { HoldCountdown, holdLeftMs } from '../visits/HoldCountdown';
 import { NoUpcomingVisits } from '../visits/NoUpcomingVisits';
 import { isActionable, TestDevicesButton, VisitAction } from '../visits/VisitAction';
 import { VisitWho } from '../visits/VisitCard';
+import { isOwed } from '../visits/visitWords';
 import { StartCountdown } from './StartCountdown';
 
 /** The next visit, and any other that the patient must act on now. */
@@ -37,6 +39,7 @@ function NextVisitCard({ visit, now }: { visit: VisitSummary; now: Instant }) {
   const styles = useStyles();
   const start = visit.scheduledAt;
   const held = visit.status === 'pending_payment';
+  const actionable = isActionable(visit, now);
 
   return (
     <Card>
@@ -57,7 +60,10 @@ function NextVisitCard({ visit, now }: { visit: VisitSummary; now: Instant }) {
         <VisitWho visit={visit} chevron />
       </Touchable>
       <VisitAction visit={visit} now={now} />
-      {!isActionable(visit, now) && <TestDevicesButton visitId={visit.id} />}
+      {isOwed(visit) && (
+        <PayByCard visit={visit} label={t('visits.payNow')} kind={actionable ? 'secondary' : 'forward'} />
+      )}
+      {!actionable && <TestDevicesButton visitId={visit.id} />}
     </Card>
   );
 }

@@ -26,8 +26,15 @@ export function VisitAction({ visit, now }: { visit: VisitSummary; now: Instant 
     );
   }
   if (visit.status === 'in_call' && visit.answeredAt) {
- return <Button needsConnection icon="video" label={t('visits.returnToCall')} onPress={() => enterCall(visitId)} />;
-}
+    return (
+      <Button
+        needsConnection
+        icon="video"
+        label={t('visits.returnToCall')}
+        onPress={() => enterCall(visitId)}
+      />
+    );
+  }
   return (
     <Button
       needsConnection
@@ -45,7 +52,7 @@ export function TestDevicesButton({ visitId }: { visitId: string }) {
   return (
     <Button
       compact
-      kind="secondary"
+      kind="text"
       icon="mic"
       label={t('visits.testDevices')}
       onPress={() => navigation.navigate('Meeting', { visitId })}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { size, space, themedStyles } from '../../theme';
 import { formatDayAndTime, specialtyName } from '../../utils/format';
-import { Card, CardRow, IconTile, Initials, Text } from '../common';
+import { Badge, Card, CardRow, IconTile, Initials, Text } from '../common';
 import { VisitStatusBadge } from './VisitStatusBadge';
-import { shownStart } from './visitWords';
+import { chargeText, isOwed, shownStart } from './visitWords';
 
 interface WhoProps {
   visit: VisitSummary;
@@ -48,6 +48,7 @@ export function VisitCard({ visit, now, forStaff, onPress }: CardProps) {
         <Text variant="label">{formatDayAndTime(shownStart(visit), now)}</Text>
         <VisitStatusBadge visit={visit} />
       </View>
+      {isOwed(visit) && <Badge tone="warning" icon="credit-card" label={chargeText(visit)} />}
     </Card>
   );
 }

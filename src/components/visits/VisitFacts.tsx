@@ -10,6 +10,7 @@ import { chargeText, refundText, shownStart } from './visitWords';
 export function VisitFacts({ visit, forStaff }: { visit: VisitSummary; forStaff?: boolean }) {
   const { t } = useTranslation();
   const start = shownStart(visit);
+  const special = visit.kind === 'drop_in' || visit.kind === 'follow_up';
   return (
     <Card>
       <VisitWho visit={visit} forStaff={forStaff} trailing={<VisitStatusBadge visit={visit} />} />
@@ -18,7 +19,7 @@ export function VisitFacts({ visit, forStaff }: { visit: VisitSummary; forStaff?
         rows={[
           { icon: 'calendar', label: t('visits.facts.date'), value: formatLongDay(start) },
           { icon: 'clock', label: t('common.time'), value: formatTime(start) },
-          { icon: 'video', label: t('visits.facts.kind'), value: t(`visits.kind.${visit.kind}`) },
+          { icon: 'video', label: t('visits.facts.kind'), value: special && t(`visits.kind.${visit.kind}`) },
           {
             icon: 'credit-card',
             label: t(`visits.chargeFor.${visit.charge?.reason ?? 'visit'}`),

@@ -11,6 +11,10 @@ export function chargeText({ charge }: VisitSummary) {
 
 export const isPaidByCard = ({ charge }: VisitSummary) => charge?.status === 'paid' && !charge.partner;
 
+/** A charge that is left to pay on a visit that stands without it, such as one that staff booked. */
+export const isOwed = ({ status, charge }: VisitSummary) =>
+  status !== 'pending_payment' && charge !== null && !charge.partner && charge.status !== 'paid';
+
 export const refundText = ({ refund, priceSek }: VisitSummary) =>
   refund && i18n.t(`visits.refund.${refund}`, { price: formatPrice(priceSek) });
 

@@ -123,8 +123,9 @@ function NotBooked({ visit, navigation }: Props & { visit: VisitSummary }) {
         tone="warning"
         title={t('booking.payment.ended')}
         text={t(`visits.cancelCause.${visit.cancelCause ?? 'hold_expired'}`)}
-      />
-      <Notice kind="good" text={refundText(visit) ?? t('booking.payment.nothingCharged')} />
+      >
+        <Notice kind="good" text={refundText(visit) ?? t('booking.payment.nothingCharged')} />
+      </EmptyState>
     </Screen>
   );
 }

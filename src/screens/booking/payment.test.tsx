@@ -32,7 +32,9 @@ test("the page opens once, and only the server's word leads to the confirmation"
   server.replies['GET /visits/:id'] = sampleVisit();
   await server.emit({ type: 'visit.changed', visitId: held.id });
   await waitFor(() => expect(route().name).toBe('Confirmation'));
-  expect(openAuthSessionAsync.mock.calls).toEqual([['https://pay.test/1', 'hemstund://app/paid', expect.anything()]]);
+  expect(openAuthSessionAsync.mock.calls).toEqual([
+    ['https://pay.test/1', 'hemstund://app/paid', expect.anything()],
+  ]);
 });
 
 test('a page that would not open is opened by the next tap itself', async () => {
@@ -44,7 +46,10 @@ test('a page that would not open is opened by the next tap itself', async () => 
 });
 
 test('a gateway that is down leaves the hold and the button', async () => {
-  await renderPayment(held, { openPage: true, replies: { 'POST /visits/:id/checkout': refusal('payment_unavailable') } });
+  await renderPayment(held, {
+    openPage: true,
+    replies: { 'POST /visits/:id/checkout': refusal('payment_unavailable') },
+  });
   await screen.findByText(/Card payment isn't answering/);
   expect(screen.getByRole('button', { name: 'Open the payment page' })).toBeEnabled();
 });
@@ -56,7 +61,9 @@ test('when time is up it waits for the server rather than guess', async () => {
 });
 
 test('money that came too late is seen to go back', async () => {
-  await renderPayment(sampleVisit({ status: 'cancelled', cancelCause: 'hold_expired', charge: null, refund: 'done' }));
+  await renderPayment(
+    sampleVisit({ status: 'cancelled', cancelCause: 'hold_expired', charge: null, refund: 'done' }),
+  );
   expect(await screen.findByText('350 SEK refunded')).toBeOnTheScreen();
 });
 

@@ -7,7 +7,12 @@ import { BookSpecialistScreen } from './BookSpecialistScreen';
 import { BookSpecialtyScreen } from './BookSpecialtyScreen';
 import { BookTimeScreen } from './BookTimeScreen';
 
-const specialist = { id: USERS.specialist.id, name: 'Ingrid Holm', specialty: 'dermatology', yearsExperience: 14 };
+const specialist = {
+  id: USERS.specialist.id,
+  name: 'Ingrid Holm',
+  specialty: 'dermatology',
+  yearsExperience: 14,
+};
 const offer = { id: 'slot', start: '2027-03-28T08:00:00Z', specialist };
 
 function renderWithChoices(Screen, { replies = {}, ...options } = {}) {
@@ -46,7 +51,9 @@ test('the times skip empty weeks and fetch later days on request', async () => {
     '2027-03-28': { slots: [offer], later: '2027-05-03T12:00:00Z' },
     '2027-05-03': { slots: [{ id: 'may', start: '2027-05-03T12:00:00Z' }], later: null },
   };
-  await renderWithChoices(BookTimeScreen, { replies: { 'GET /specialists/:id/slots': ({ query }) => weeks[query.from] } });
+  await renderWithChoices(BookTimeScreen, {
+    replies: { 'GET /specialists/:id/slots': ({ query }) => weeks[query.from] },
+  });
   await screen.findByText('10:00');
   fireEvent.press(screen.getByText('Later days'));
   fireEvent.press(await screen.findByLabelText('Monday 3 May'));
@@ -79,7 +86,11 @@ test('a saved code that has been revoked leads to the card', async () => {
   fireEvent.press(await screen.findByText('Pay by card instead'));
   fireEvent.press(screen.getByText('Confirm and pay 350 SEK'));
   await waitFor(() => expect(route().name).toBe('Payment'));
-  expect(server.calls('POST /visits')[0].body).toEqual({ slotId: 'slot', reason: 'A rash on my arm.', agreementCode: null });
+  expect(server.calls('POST /visits')[0].body).toEqual({
+    slotId: 'slot',
+    reason: 'A rash on my arm.',
+    agreementCode: null,
+  });
 });
 
 test('the typed reason is forgotten when the session ends', async () => {

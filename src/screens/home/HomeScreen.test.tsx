@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { inMinutes, onePage, refusal, renderScreen, sampleVisit } from '../../../test/app/render';
 import { HomeScreen } from './HomeScreen';
 
-const renderHome = (...visits) => renderScreen(HomeScreen, { replies: { 'GET /visits': onePage(...visits) } });
+const renderHome = (...visits) =>
+  renderScreen(HomeScreen, { replies: { 'GET /visits': onePage(...visits) } });
 
 test('with nothing booked it says so, and shows the shortest drop-in wait', async () => {
   const open = [

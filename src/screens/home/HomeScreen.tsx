@@ -10,14 +10,15 @@ import { formatLongDay } from '../../utils/format';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const { givenName } = useUser();
+  // E-ID gives all of a person's given names.
+  const [name] = useUser().givenName.split(' ');
   const today = formatLongDay(useNow(MINUTE_MS));
   const upcoming = useVisitList('upcoming');
 
   return (
     <Screen
       root
-      title={t('home.greeting', { name: givenName })}
+      title={t('home.greeting', { name })}
       subtitle={today}
       updatedAt={upcoming.dataUpdatedAt}
       refreshing={upcoming.isRefetching}

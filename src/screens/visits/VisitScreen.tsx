@@ -15,6 +15,7 @@ import { CancelVisitDialog } from '../../components/visits/CancelVisitDialog';
 import { isActionable, TestDevicesButton, VisitAction } from '../../components/visits/VisitAction';
 import { VisitFacts } from '../../components/visits/VisitFacts';
 import { VisitRecordCard } from '../../components/visits/VisitRecordCard';
+import { isOwed } from '../../components/visits/visitWords';
 import { useNow } from '../../hooks/useNow';
 import { useVisit } from '../../hooks/useVisit';
 import type { StackProps } from '../../navigation/routes';
@@ -43,15 +44,14 @@ interface Props {
 
 function VisitDetails({ visit, now }: Props) {
   const { t } = useTranslation();
-  const { status, charge, cancelCause } = visit;
+  const { status, cancelCause } = visit;
   const actionable = isActionable(visit, now);
-  const owes = status !== 'pending_payment' && charge && !charge.partner && charge.status !== 'paid';
 
   return (
     <>
       {cancelCause && <Notice quiet text={t(`visits.cancelCause.${cancelCause}`)} />}
       <VisitFacts visit={visit} />
-      {owes && (
+      {isOwed(visit) && (
         <PayByCard visit={visit} label={t('visits.payNow')} kind={actionable ? 'secondary' : 'forward'} />
       )}
       <VisitRecordCard visitId={visit.id} />

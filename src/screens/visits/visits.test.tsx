@@ -6,7 +6,11 @@ import { VisitsScreen } from './VisitsScreen';
 const renderVisit = (visit, replies = {}) =>
   renderScreen(VisitScreen, {
     params: { visitId: visit.id },
-    replies: { 'GET /visits/:id': visit, 'GET /visits/:id/record': { reason: 'A rash.', note: null }, ...replies },
+    replies: {
+      'GET /visits/:id': visit,
+      'GET /visits/:id/record': { reason: 'A rash.', note: null },
+      ...replies,
+    },
   });
 
 test('My visits has an upcoming and a past list, which lead to the visit', async () => {
@@ -29,7 +33,9 @@ test('a completed visit shows the note and cannot be cancelled', async () => {
 });
 
 test('a refund that is not through yet reads as on its way', async () => {
-  await renderVisit(sampleVisit({ status: 'cancelled', cancelCause: 'clinic', charge: null, refund: 'on_its_way' }));
+  await renderVisit(
+    sampleVisit({ status: 'cancelled', cancelCause: 'clinic', charge: null, refund: 'on_its_way' }),
+  );
   await screen.findByText('A rash.');
   expect(screen.getByText('350 SEK, refund on its way')).toBeOnTheScreen();
 });

@@ -38,10 +38,7 @@ export const booking = {
   certified: 'Every doctor here holds a Swedish specialist certificate.',
   experience_one: '{{count}} year of experience',
   experience_other: '{{count}} years of experience',
-  earlier: 'Earlier days',
   later: 'Later days',
-  swedishTime: 'Times are in Swedish time.',
-  length: '{{minutes}} minutes by video',
   taken: {
     title: 'That time was just taken',
     passed: 'That time has passed',
@@ -90,7 +87,7 @@ export const booking = {
     booked: 'Your visit is booked',
     mail: 'A confirmation is on its way to {{email}}.',
     onTheDay:
-      'Find a calm, well-lit place. Tap “Go to meeting” on Home up to {{minutes}} minutes before the start, and your specialist will call you.',
+      "When it's time, find a calm, well-lit place and tap “Go to meeting”. It opens {{minutes}} minutes before the start.",
   },
   dropIn: {
     closed: 'Drop-in is closed',

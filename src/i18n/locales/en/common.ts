@@ -24,7 +24,7 @@ export const common = {
     no_internet: "You're offline: no internet connection.",
     server_unreachable: "You're offline: we can't reach Hemstund.",
     updated: 'Last updated {{when}}.',
-    disabled: 'This needs a connection. It comes back by itself.',
+    disabled: 'This needs a connection.',
   },
   specialty: {
     allergology: 'Allergology',

@@ -23,7 +23,5 @@ export const home = {
     unknown: 'Meet without booking',
   },
   messages: 'Messages',
-  messagesHint: 'Write to us at any hour',
-  visitsHint: 'Times, costs and notes',
   needsConnection: 'Needs a connection',
 };

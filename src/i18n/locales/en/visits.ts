@@ -72,7 +72,6 @@ export const visits = {
   testDevices: 'Test camera and sound',
   finishPayment: 'Finish payment',
   payNow: 'Pay now',
-  unpaid: '{{price}} is still to be paid for this visit.',
   terms: {
     free: 'Free cancellation until {{deadline}}. With 24 hours or less to go, or if you miss the visit, the fee applies.',
     late: 'The visit is within 24 hours, so free cancellation has passed. The fee applies even if you cancel or miss it.',

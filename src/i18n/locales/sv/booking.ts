@@ -40,10 +40,7 @@ export const booking: typeof english = {
   certified: 'Alla läkare här har svenskt specialistbevis.',
   experience_one: '{{count}} års erfarenhet',
   experience_other: '{{count}} års erfarenhet',
-  earlier: 'Tidigare dagar',
   later: 'Senare dagar',
-  swedishTime: 'Tiderna anges i svensk tid.',
-  length: '{{minutes}} minuter via video',
   taken: {
     title: 'Tiden blev precis bokad',
     passed: 'Tiden har passerat',
@@ -92,7 +89,7 @@ export const booking: typeof english = {
     booked: 'Ditt besök är bokat',
     mail: 'En bekräftelse är på väg till {{email}}.',
     onTheDay:
-      'Välj en lugn plats med bra ljus. Tryck på ”Gå till mötet” under Hem tidigast {{minutes}} minuter före start, så ringer specialisten upp dig.',
+      'När det är dags: välj en lugn, ljus plats och tryck på ”Gå till mötet”. Det öppnar {{minutes}} minuter före start.',
   },
   dropIn: {
     closed: 'Drop-in är stängt',

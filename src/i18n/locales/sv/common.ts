@@ -15,7 +15,7 @@ export const common: typeof english = {
   today: 'I dag',
   tomorrow: 'I morgon',
   yesterday: 'I går',
-  dayAtTime: '{{day}} kl. {{time}}',
+  dayAtTime: '{{day}} kl.\u00a0{{time}}',
   localTime: '{{time}} din tid',
   price: '{{amount}} kr',
   day: 'Dag',
@@ -26,7 +26,7 @@ export const common: typeof english = {
     no_internet: 'Du är offline: ingen internetanslutning.',
     server_unreachable: 'Du är offline: vi når inte Hemstund.',
     updated: 'Senast uppdaterat {{when}}.',
-    disabled: 'Det här kräver anslutning. Den återkommer av sig själv.',
+    disabled: 'Det här kräver anslutning.',
   },
   specialty: {
     allergology: 'Allergologi',

@@ -25,7 +25,5 @@ export const home: typeof english = {
     unknown: 'Besök utan bokning',
   },
   messages: 'Meddelanden',
-  messagesHint: 'Skriv till oss när som helst',
-  visitsHint: 'Tider, kostnader och anteckningar',
   needsConnection: 'Kräver anslutning',
 };

@@ -74,7 +74,6 @@ export const visits: typeof english = {
   testDevices: 'Testa kamera och ljud',
   finishPayment: 'Slutför betalningen',
   payNow: 'Betala nu',
-  unpaid: '{{price}} återstår att betala för besöket.',
   terms: {
     free: 'Fri avbokning fram till {{deadline}}. Med 24 timmar eller mindre kvar, eller om du uteblir, tas avgiften ut.',
     late: 'Besöket är inom 24 timmar, så den fria avbokningen har gått ut. Avgiften tas ut även om du avbokar eller uteblir.',

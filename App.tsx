@@ -1,10 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/app/CrashBoundary';
 import { Look } from './src/components/app/Look';
-import { TouchWatcher } from './src/components/app/TouchWatcher';
+import { TouchRoot } from './src/components/app/TouchRoot';
 import { SnackbarHost } from './src/components/common';
 import { ServicesContext, type Services } from './src/hooks/useServices';
 import { useStartUp } from './src/hooks/useStartUp';
@@ -21,18 +20,16 @@ export function App({ services }: { services: Services }) {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={client}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <TouchWatcher onTouch={noteTouch}>
-              <Look>
-                <CrashBoundary onCrash={services.reportCrash}>
-                  <Root />
-                </CrashBoundary>
-                <SnackbarHost />
-              </Look>
-            </TouchWatcher>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider>
+          <TouchRoot onTouch={noteTouch}>
+            <Look>
+              <CrashBoundary onCrash={services.reportCrash}>
+                <Root />
+              </CrashBoundary>
+              <SnackbarHost />
+            </Look>
+          </TouchRoot>
+        </SafeAreaProvider>
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -5,8 +5,12 @@ import { isInFront, onFrontChange } from '../services/foreground';
 import { useOutbox } from '../services/outbox/outbox';
 import { photoQuery } from '../services/queries/threads';
 import { useApiMutation, useApiQuery, usePagedQuery } from './useApi';
+import { useUser } from './useUser';
 
-export const useUnreadCount = () => useApiQuery('GET /threads/unread').data?.unread ?? 0;
+export function useUnreadCount(): number {
+  const enabled = useUser().role !== 'specialist';
+  return useApiQuery('GET /threads/unread', {}, { enabled }).data?.unread ?? 0;
+}
 
 export const usePhoto = (url: string) => useQuery(photoQuery(url));
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TabBar, tabIcon } from '../components/common';
 import { useProfileSync } from '../hooks/useProfile';
 import { useAttendingOnDuty } from '../hooks/useQueue';
+import { useUnreadCount } from '../hooks/useThreads';
 import { useUser } from '../hooks/useUser';
 import { BookForPatientScreen } from '../screens/coordinator/BookForPatientScreen';
 import { StaffDashboardScreen } from '../screens/coordinator/StaffDashboardScreen';
@@ -31,6 +32,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function RoleTabs() {
   const { t } = useTranslation();
   const { role } = useUser();
+  const unreadBadge = { tabBarBadge: useUnreadCount() };
   useProfileSync();
   useAttendingOnDuty();
 
@@ -47,7 +49,7 @@ export function RoleTabs() {
         <>
           <Tab.Screen name="Home" component={HomeScreen} />
           <Tab.Screen name="Visits" component={VisitsScreen} />
-          <Tab.Screen name="Messages" component={MessagesScreen} />
+          <Tab.Screen name="Messages" component={MessagesScreen} options={unreadBadge} />
         </>
       )}
       {role === 'specialist' && (
@@ -58,7 +60,7 @@ export function RoleTabs() {
       )}
       {role === 'coordinator' && (
         <>
-          <Tab.Screen name="Dashboard" component={StaffDashboardScreen} />
+          <Tab.Screen name="Dashboard" component={StaffDashboardScreen} options={unreadBadge} />
           <Tab.Screen name="Book" component={BookForPatientScreen} />
         </>
       )}

@@ -16,6 +16,7 @@ import { reportReachable } from '../../src/store/connection';
 import { usePreferences } from '../../src/store/preferences';
 import { distrustStopwatch, learnServerTime } from '../../src/store/serverClock';
 import { beginSession, useSession } from '../../src/store/session';
+import { useSignIn } from '../../src/store/signIn';
 import { hideSnackbar } from '../../src/store/snackbar';
 import { stopAll } from '../../src/utils/stopAll';
 import { disk, keychain } from './device';
@@ -44,6 +45,7 @@ export async function preparePhone({
 } = {}) {
   const server = Object.assign(startScriptedServer(replies), { reachable: !offline });
   useSession.setState(useSession.getInitialState());
+  useSignIn.setState(useSignIn.getInitialState());
   disk.clear();
   keychain.clear();
   hideSnackbar();

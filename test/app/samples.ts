@@ -44,3 +44,16 @@ export const sampleVisit = (changes = {}) => ({
 });
 
 export const onePage = (...items) => ({ items, next: null });
+
+/** The server's replies during a sign-in. */
+export const EID = {
+  started: {
+    status: 'started',
+    autoStartToken: 'token',
+    launchUrl: 'https://eid.test/?autostarttoken=token',
+    qrData: 'bankid.token.0.code',
+    expiresAt: inMinutes(3),
+  },
+  pending: { status: 'pending', step: 'confirm' },
+  complete: { status: 'complete', token: 'new-token', user: USERS.patient },
+};

@@ -23,12 +23,27 @@ const RIGHT = [
   [14, 7],
 ] as const;
 
+const STARS = [
+  { left: '7%', top: 5 * UNIT },
+  { left: '18%', top: UNIT },
+  { left: '33%', top: 7 * UNIT },
+  { left: '43%', top: 0 },
+  { left: '64%', top: 6 * UNIT },
+  { left: '93%', top: 9 * UNIT },
+] as const;
+
 /** A street in the evening, where one home has a video visit going. */
 export function Street() {
   const styles = useStyles();
   const colors = useColors();
   return (
     <View style={styles.street} aria-hidden>
+      {STARS.map((place) => (
+        <View key={place.left} style={[styles.star, place]} />
+      ))}
+      <View style={styles.moon}>
+        <Icon name="moon" color={colors.onHeader} size={size.iconLarge} />
+      </View>
       <Neighbours houses={LEFT} mirrored />
       <View style={styles.home}>
         <Roof width={styles.homeWall.width} color={colors.page} />
@@ -72,7 +87,15 @@ function Roof({ width, color }: { width: number; color: string }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  street: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  street: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, paddingTop: 5 * UNIT },
+  star: {
+    position: 'absolute',
+    width: UNIT,
+    height: UNIT,
+    borderRadius: radius.round,
+    backgroundColor: colors.headerTrack,
+  },
+  moon: { position: 'absolute', top: 0, left: '80%', opacity: 0.7 },
   neighbours: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, opacity: 0.55 },
   mirrored: { flexDirection: 'row-reverse' },
   roof: { borderLeftColor: 'transparent', borderRightColor: 'transparent' },
@@ -87,5 +110,12 @@ const useStyles = themedStyles((colors) => ({
   // Overlaps the edge, so that no seam shows between the house and the page.
   home: { marginBottom: -size.rule },
   homeWall: { width: 20 * UNIT, alignItems: 'center', paddingVertical: UNIT, backgroundColor: colors.page },
-  litWindow: { padding: 2.5 * UNIT, borderRadius: radius.round, backgroundColor: colors.forward },
+  litWindow: {
+    width: 11 * UNIT,
+    height: 11 * UNIT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.forward,
+  },
 }));

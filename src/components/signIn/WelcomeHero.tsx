@@ -28,6 +28,8 @@ export function WelcomeHero({ column }: { column: StyleProp<ViewStyle> }) {
           </Text>
           <OtherLanguage />
         </View>
+      </View>
+      <View style={column}>
         <Text
           variant="title"
           role="heading"

@@ -3,10 +3,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Card, EmptyState, Screen, Text, useAnnouncement } from '../../components/common';
+import { SignInActions } from '../../components/signIn/SignInActions';
 import { SignInQr } from '../../components/signIn/SignInQr';
 import { useNow } from '../../hooks/useNow';
 import type { SignedOutProps } from '../../navigation/routes';
-import { cancelSignIn, launchEidApp, switchSignInMethod } from '../../services/signIn';
+import { cancelSignIn } from '../../services/signIn';
 import { useSignIn, type Attempt } from '../../store/signIn';
 import { space, useColors } from '../../theme';
 import { formatMinutesAndSeconds } from '../../utils/format';
@@ -24,7 +25,7 @@ export function SignInScreen({ navigation }: SignedOutProps<'SignIn'>) {
   }, [attempt, navigation]);
 
   return (
-    <Screen title={t('signIn.title')} footer={attempt && <Actions attempt={attempt} />}>
+    <Screen title={t('signIn.title')} footer={attempt && <SignInActions attempt={attempt} />}>
       {attempt?.method === 'other_device' && (
         <>
           <SignInQr attempt={attempt} />
@@ -68,30 +69,6 @@ function Progress({ attempt: { step, order } }: { attempt: Attempt }) {
         {t('signIn.timeLeft', { time: formatMinutesAndSeconds(Math.min(leftMs, SIGN_IN_TIMEOUT_MS)) })}
       </Text>
     </View>
-  );
-}
-
-function Actions({ attempt: { method, order } }: { attempt: Attempt }) {
-  const { t } = useTranslation();
-  const otherMethod = method === 'this_device' ? 'other_device' : 'this_device';
-  return (
-    <>
-      {method === 'this_device' && (
-        <Button
-          icon="external-link"
-          label={t('signIn.inApp.open')}
-          busy={!order}
-          onPress={() => order && launchEidApp(order.launchUrl)}
-        />
-      )}
-      <Button
-        kind="secondary"
-        label={t(`signIn.use.${otherMethod}`)}
-        needsConnection
-        onPress={() => switchSignInMethod(otherMethod)}
-      />
-      <Button kind="text" compact label={t('common.cancel')} onPress={cancelSignIn} />
-    </>
   );
 }
 

@@ -47,12 +47,7 @@ export function WelcomeScreen({ navigation }: SignedOutProps<'Welcome'>) {
         bounces={false}
       >
         <SignInOutcome />
-        <Button
-          icon="shield"
-          label={t('signIn.withEid')}
-          needsConnection
-          onPress={() => startSignIn('this_device')}
-        />
+        <Button label={t('signIn.withEid')} needsConnection onPress={() => startSignIn('this_device')} />
         {online && (
           <Button
             kind="text"

@@ -1,5 +1,5 @@
 import { SIGN_IN_POLL_MS, SIGN_IN_TIMEOUT_MS, type SignInFailure } from '@hemstund/contract';
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { ApiError } from '../api/errors';
 import { request } from '../api/request';
 import { beginSession, endSession, useSession } from '../store/session';
@@ -23,7 +23,9 @@ const endAttempt = (failure: SignInFailure | null) => useSignIn.setState({ attem
 
 export function startSignIn(method: SignInMethod): void {
   if (useSignIn.getState().attempt) return;
-  const key = Array.from(getRandomBytes(KEY_BYTES), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const key = Array.from(getRandomValues(new Uint8Array(KEY_BYTES)), (byte) =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
   useSession.setState({ endCause: null });
   useSignIn.setState({
     attempt: { key, method, startedAtMs: Date.now(), step: 'open_app', order: null },

@@ -1,5 +1,7 @@
 import { renderAsync } from '@testing-library/react-native';
 import { App } from '../../App';
+// Compiled up front, so that no test's time goes to it.
+import '../../src/navigation/SignedIn';
 import { preparePhone } from './render';
 import { createScriptedRoom } from './scriptedRoom';
 

@@ -8,10 +8,7 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-sqlite/kv-store', () => ({ Storage: jest.requireActual('./device').sqlite }));
 jest.mock('expo-secure-store', () => jest.requireActual('./device').secureStore);
-jest.mock('expo-crypto', () => {
-  const { randomUUID, randomBytes } = jest.requireActual('node:crypto');
-  return { randomUUID, getRandomBytes: randomBytes };
-});
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),

@@ -15,7 +15,8 @@ async function openBrowser(extraFlags: string[]) {
   }
   const flags = [
     ...TEST_MEDIA_FLAGS,
-    '--auto-accept-camera-and-microphone-capture',
+    // Grants the permission, without which Chromium would not offer its loopback address to a call.
+    '--use-fake-ui-for-media-stream',
     `--user-data-dir=${PROFILE_FOLDER}`,
     '--no-first-run',
     '--no-default-browser-check',

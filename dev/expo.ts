@@ -19,6 +19,8 @@ export function runExpo({ listenHost, publicHost }: Network, apiUrl: string): Pr
       REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
       // .env holds production's settings.
       EXPO_NO_DOTENV: '1',
+      // Or the first sign-in would wait for the rest of the app to be built.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',

@@ -37,6 +37,7 @@ async function startClinic({ listenHost: host, publicHost }: Network) {
 
   async function reset(): Promise<void> {
     standIns.mailbox.clear();
+    standIns.gateway.clear();
     await resetSampleClinic(db, clock.now());
   }
 

@@ -43,7 +43,7 @@ export async function booksPage(server: FastifyInstance, { gateway }: { gateway:
       reply,
       'Test payment gateway',
       html`<form method="post">${fields}<button class="main">Apply</button></form>
-        <h2>Payments since the start</h2>
+        <h2>Payments, newest first</h2>
         ${rows.length > 0 ? rows : html`<p>None yet.</p>`}`,
     );
   });

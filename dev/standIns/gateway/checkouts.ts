@@ -97,6 +97,7 @@ export function createGatewayStandIn(pageUrlOf: (reference: string) => string) {
     payLate: (name: string) => change(name, ['open', 'cancelled'], { status: 'paid', declined: false }),
     /** Ends every pending refund. */
     settleRefunds,
+    clear: () => checkouts.clear(),
   };
 }
 

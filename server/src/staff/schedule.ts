@@ -5,7 +5,7 @@ import {
   type ClinicDay,
   type Parsed,
 } from '@hemstund/contract';
-import { and, eq, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { patientPresent } from '../calls/presence';
 import type { Context } from '../context';
 import { paging, toPage } from '../db/paging';
@@ -13,14 +13,11 @@ import { isOneOf } from '../db/schema/columns';
 import type { UserRow } from '../db/schema/people';
 import { visits } from '../db/schema/visits';
 import { authorizeRead } from '../healthData';
+import { isAbandonedHold } from '../visits/reading';
 import { visitSummaryFields } from '../visits/summary';
 import { isOnDay } from './isOnDay';
 
-/** Leaves out holds, both open ones and those that came to nothing. */
-const wasBooked = and(
-  ne(visits.status, 'pending_payment'),
-  sql`${isOneOf(visits.cancelCause, ['hold_expired', 'hold_released'])} is not true`,
-);
+const wasBooked = and(ne(visits.status, 'pending_payment'), not(isAbandonedHold));
 
 /** Today's lists carry over whatever earlier days left unfinished, so that no visit is forgotten. */
 function isCarriedOverTo(day: ClinicDay, now: Date) {

@@ -44,9 +44,10 @@ const config: ExpoConfig = {
     },
     // Sends a call's sound to a wireless headset. The WebRTC plugin adds the rest.
     permissions: ['android.permission.BLUETOOTH_CONNECT'],
-    // Libraries ask for these, but Hemstund draws over no other app and takes photos from the system's picker.
+    // Libraries ask for these, for features that Hemstund does not use.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],

@@ -4,7 +4,7 @@ import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picke
 
 const JPEG_QUALITY = 0.8;
 
-export interface ChosenPhotos {
+interface ChosenPhotos {
   /** JPEG, in base64. */
   photos: string[];
   leftOut?: 'unreadable' | 'tooMany';
@@ -18,10 +18,12 @@ export async function choosePhotos(room: number): Promise<ChosenPhotos> {
     selectionLimit: room,
   });
   const chosen = assets ?? [];
-  const results = await Promise.allSettled(chosen.slice(0, room).map(toJpeg));
-  const photos = results.flatMap((result) => (result.status === 'fulfilled' && result.value) || []);
+  const converted = [];
+  // One at a time: a decoded photo can take hundreds of megabytes.
+  for (const asset of chosen.slice(0, room)) converted.push(await toJpeg(asset).catch(() => undefined));
+  const photos = converted.filter((photo) => photo !== undefined);
 
-  if (photos.length < results.length) return { photos, leftOut: 'unreadable' };
+  if (photos.length < converted.length) return { photos, leftOut: 'unreadable' };
   // A browser's file dialog knows no limit.
   return { photos, leftOut: chosen.length > room ? 'tooMany' : undefined };
 }
@@ -33,5 +35,7 @@ async function toJpeg({ uri, width, height }: ImagePickerAsset) {
   }
   const image = await editor.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+  editor.release();
+  image.release();
   return saved.base64;
 }

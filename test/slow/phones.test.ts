@@ -61,6 +61,7 @@ describe('the generated projects', () => {
       'WAKE_LOCK',
     ]);
     expect(captures(await manifest(), /permission\.(\w+)" tools:node="remove"/g)).toEqual([
+      'ACCESS_WIFI_STATE',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_EXTERNAL_STORAGE',

@@ -1,5 +1,4 @@
 import { TZDate } from '@date-fns/tz/date';
-import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
 export const SECOND_MS = 1000;
@@ -26,23 +25,13 @@ export function clinicDayOf(instant: Instant): ClinicDay {
   return lightFormat(inClinicZone(instant), 'yyyy-MM-dd');
 }
 
-function clinicClock(day: ClinicDay, minuteOfDay: number): TZDate {
-  const date = new Date(day);
-  return new TZDate(
-    date.getUTCFullYear(),
-    date.getUTCMonth(),
-    date.getUTCDate(),
-    0,
-    minuteOfDay,
-    CLINIC_TIME_ZONE,
-  );
-}
-
 /** The instant at which the clinic's clocks show that minute of that day; midnight by default. */
 export function clinicInstant(day: ClinicDay, minuteOfDay = 0): Date {
-  return new Date(clinicClock(day, minuteOfDay).getTime());
+  const date = new Date(day);
+  const [year, month, dayOfMonth] = [date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()];
+  return new Date(new TZDate(year, month, dayOfMonth, 0, minuteOfDay, CLINIC_TIME_ZONE).getTime());
 }
 
 export function addClinicDays(day: ClinicDay, days: number): ClinicDay {
-  return clinicDayOf(addDays(clinicClock(day, 0), days));
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }

@@ -1,6 +1,6 @@
 import type { Role, ServerEvent } from '@hemstund/contract';
 import { sql } from 'drizzle-orm';
-import type { Queries } from '../db/database';
+import { oncePer, type Queries } from '../db/database';
 
 export const CHANNEL = 'hemstund_events';
 
@@ -15,14 +15,19 @@ export interface Envelope {
   event: ServerEvent;
 }
 
+const notify = oncePer((db: Queries) =>
+  db
+    .select({ sent: sql`pg_notify(${CHANNEL}, piece)` })
+    .from(sql`unnest(${sql.placeholder('pieces')}::text[]) as piece`)
+    .prepare('notify'),
+);
+
 /** Sends an event to sockets on every server. In a transaction, it goes out only on commit. */
 export async function publish(db: Queries, topics: Topic[], event: ServerEvent): Promise<void> {
   if (topics.length === 0) return;
   const text = Buffer.from(JSON.stringify({ topics, event } satisfies Envelope)).toString('base64');
   const pieces = (text.match(PIECES) ?? []).map((piece, index, all) => `${all.length - 1 - index}:${piece}`);
-  await db.execute(
-    sql`select pg_notify(${CHANNEL}, piece) from unnest(${sql.param(pieces)}::text[]) as piece`,
-  );
+  await notify(db).execute({ pieces });
 }
 
 /** Joins the pieces again. Each says how many follow, and PostgreSQL delivers one commit's together and in order. */

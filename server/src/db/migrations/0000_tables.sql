@@ -273,6 +273,7 @@ CREATE INDEX "payments_due" ON "payments" USING btree ("sync_at") WHERE "payment
 CREATE INDEX "health_data_reads_of_patient" ON "health_data_reads" USING btree ("patient_id","read_at");--> statement-breakpoint
 CREATE INDEX "sessions_of_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_due" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_specialists" ON "users" USING btree ("id") WHERE "users"."role" in ('specialist');--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_due" ON "sign_in_attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "tasks_one_open" ON "tasks" USING btree ("visit_id","kind") WHERE "tasks"."done_at" is null;--> statement-breakpoint
 CREATE INDEX "tasks_open" ON "tasks" USING btree ("created_at","id") WHERE "tasks"."done_at" is null;--> statement-breakpoint

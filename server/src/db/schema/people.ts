@@ -1,7 +1,7 @@
 import { LANGUAGES, ROLES } from '@hemstund/contract';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId, specialty } from './columns';
+import { instant, isOneOf, primaryId, specialty } from './columns';
 
 export const role = pgEnum('role', ROLES);
 export const language = pgEnum('language', LANGUAGES);
@@ -24,7 +24,12 @@ export const users = pgTable(
     createdAt: instant().notNull(),
     deactivatedAt: instant(),
   },
-  (user) => [check('users_twelve_digits', sql`${user.personalNumber} ~ '^[0-9]{12}$'`)],
+  (user) => [
+    index('users_specialists')
+      .on(user.id)
+      .where(isOneOf(user.role, ['specialist'])),
+    check('users_twelve_digits', sql`${user.personalNumber} ~ '^[0-9]{12}$'`),
+  ],
 );
 export type UserRow = typeof users.$inferSelect;
 

@@ -56,7 +56,11 @@ export function useIncomingCall() {
     // The server says when it rings out, unless the connection is gone by then.
     const limit = setTimeout(() => setCall({ ...call, missed: true }), RING_SECONDS * SECOND_MS);
     const buzzing = setInterval(buzz, BUZZ_EVERY_MS);
-    return stopAll(room.ring(), () => clearInterval(buzzing), () => clearTimeout(limit));
+    return stopAll(
+      room.ring(),
+      () => clearInterval(buzzing),
+      () => clearTimeout(limit),
+    );
   }, [room, call]);
 
   return { call, dismiss: () => setCall(null) };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRoomState } from '../../hooks/useMediaRoom';
+import { isOnCall } from '../../services/mediaRoom/callMachine';
 import { FRAME_TEXT_SCALE, radius, size, space, themedStyles } from '../../theme';
 import { Icon, Text, useAnnouncement } from '../common';
 import { useDeviceSwitches } from '../../hooks/useDeviceSwitches';
@@ -18,7 +19,7 @@ export function CallLabels({ name }: { name: string }) {
   const labels = (
     [
       { shown: phase === 'ringing', icon: 'phone-call', text: t('call.phase.ringing') },
-      { shown: phase === 'connecting', icon: 'loader', text: t('call.phase.connecting') },
+      { shown: phase === 'connecting' || !isOnCall(phase), icon: 'loader', text: t('call.phase.connecting') },
       { shown: live && soundOnly, icon: 'headphones', text: t('call.video.soundOnly') },
       {
         shown: live && other.cameraOff && !soundOnly,
@@ -36,7 +37,9 @@ export function CallLabels({ name }: { name: string }) {
       {labels.map(({ icon, text }) => (
         <View key={text} style={styles.label}>
           <Icon name={icon} size={size.iconSmall} />
-          <Text variant="label" maxFontSizeMultiplier={FRAME_TEXT_SCALE}>{text}</Text>
+          <Text variant="label" maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+            {text}
+          </Text>
         </View>
       ))}
     </View>
@@ -45,5 +48,14 @@ export function CallLabels({ name }: { name: string }) {
 
 const useStyles = themedStyles((colors) => ({
   labels: { alignItems: 'center', gap: space.xs },
-  label: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.card, backgroundColor: colors.overVideo },
+  label: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.overVideo,
+  },
 }));

@@ -67,6 +67,13 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.primary,
     opacity: 0.1,
   },
-  disc: { width: size.tileHero, height: size.tileHero, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.primary },
+  disc: {
+    width: size.tileHero,
+    height: size.tileHero,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
   text: { color: colors.onPrimary },
 }));

@@ -25,13 +25,15 @@ export function SelfPreview() {
   return (
     <View style={[styles.preview, styles[failed ? 'empty' : shape]]}>
       <OwnPicture absent={t(absent)} />
-      {!failed && (<View style={styles.switches}>
-        {Object.entries(switches).map(([device, { off, ...button }]) => (
-          <View key={device} style={cx(styles, 'disc', { off })}>
-            <IconButton {...button} color={off ? colors.page : colors.text} />
-          </View>
-        ))}
-      </View>)}
+      {!failed && (
+        <View style={styles.switches}>
+          {Object.entries(switches).map(([device, { off, ...button }]) => (
+            <View key={device} style={cx(styles, 'disc', { off })}>
+              <IconButton {...button} color={off ? colors.page : colors.text} />
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

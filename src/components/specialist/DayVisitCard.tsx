@@ -28,9 +28,17 @@ export function DayVisitCard({ visit, now, busy }: Props) {
   return (
     <Card>
       <CardRow
-        leading={<View style={styles.time}><Text variant="strong" tone="primary" maxFontSizeMultiplier={FRAME_TEXT_SCALE}>{formatClinicTime(start)}</Text></View>}
+        leading={
+          <View style={styles.time}>
+            <Text variant="strong" tone="primary" maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+              {formatClinicTime(start)}
+            </Text>
+          </View>
+        }
         title={visit.patient.name}
-        subtitle={[t(`visits.kind.${visit.kind}`), otherDay, formatLocalTime(start)].filter(Boolean).join(' · ')}
+        subtitle={[t(`visits.kind.${visit.kind}`), otherDay, formatLocalTime(start)]
+          .filter(Boolean)
+          .join(' · ')}
         trailing={<PresenceBadge visit={visit} present={visit.patientPresent} now={now} />}
       />
       <Text variant="secondary" numberOfLines={REASON_LINES}>
@@ -87,5 +95,13 @@ function Actions({ visit, busy }: Omit<Props, 'now'>) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  time: { minWidth: size.dayTileWidth, minHeight: size.tile, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius.tile, backgroundColor: colors.tones.primary.tint },
+  time: {
+    minWidth: size.dayTileWidth,
+    minHeight: size.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.tile,
+    backgroundColor: colors.tones.primary.tint,
+  },
 }));

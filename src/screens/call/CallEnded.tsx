@@ -5,16 +5,15 @@ import { BackToStart } from '../../components/call/BackToStart';
 import { CallNotice } from '../../components/call/CallNotice';
 import { Button } from '../../components/common';
 import { useRoomState } from '../../hooks/useMediaRoom';
-import { useEnterCall } from '../../hooks/useMeeting';
 import { useOtherName } from '../../hooks/useOtherName';
 import { useUser } from '../../hooks/useUser';
+import { setCallIntent } from '../../store/callIntent';
 import { VisitOver } from './VisitOver';
 
 /** Says why the call ended, and offers the way back in for as long as the visit is open. */
 export function CallEnded({ visit }: { visit: VisitSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const enterCall = useEnterCall();
   const name = useOtherName(visit);
   const isSpecialist = useUser().role === 'specialist';
   const cause = useRoomState((room) => room.endCause);
@@ -45,7 +44,7 @@ export function CallEnded({ visit }: { visit: VisitSummary }) {
         kind={again === 'return' ? 'secondary' : 'forward'}
         icon="video"
         label={t(`call.wayBack.${way}.action`)}
-        onPress={() => enterCall(visit.id, way === 'callAgain' ? 'call' : 'join')}
+        onPress={() => setCallIntent(visit.id, way === 'callAgain' ? 'call' : 'join')}
       />
       {!isDone && <BackToStart kind="text" />}
     </CallNotice>

@@ -5,20 +5,23 @@ import { DeviceCheck } from '../../components/call/DeviceCheck';
 import { DeviceProblem } from '../../components/call/DeviceProblem';
 import { IntoCallButton } from '../../components/call/IntoCallButton';
 import { Screen } from '../../components/common';
-import { useEnterCall } from '../../hooks/useMeeting';
 import { useOtherName } from '../../hooks/useOtherName';
+import { setCallIntent } from '../../store/callIntent';
 
 /** Where a reload lands during a call: the preview, and one tap to go back in. */
 export function CallStillOpen({ visit }: { visit: VisitSummary }) {
   const { t } = useTranslation();
-  const enterCall = useEnterCall();
   const name = useOtherName(visit);
 
   return (
     <Screen
       title={t('call.title')}
       footer={
-        <IntoCallButton icon="video" label={t('visits.returnToCall')} onPress={() => enterCall(visit.id)} />
+        <IntoCallButton
+          icon="video"
+          label={t('visits.returnToCall')}
+          onPress={() => setCallIntent(visit.id, 'join')}
+        />
       }
     >
       <DeviceProblem />

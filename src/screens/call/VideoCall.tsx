@@ -27,7 +27,9 @@ export function VideoCall({ visit }: { visit: VisitSummary }) {
 
   // Filling a wide screen with an upright picture would cut off the face.
   const fit = width > height ? 'contain' : 'cover';
-  const picture = stream && <VideoView stream={stream} whose="other" label={t('call.video.other', { name })} fit={fit} />;
+  const picture = stream && (
+    <VideoView stream={stream} whose="other" label={t('call.video.other', { name })} fit={fit} />
+  );
   // On a low screen the initials give way to the news of a drop.
   const crowded = (phase === 'reconnecting' || phase === 'lost') && height / fontScale < size.lowScreen;
   const portrait = !stream && !crowded;
@@ -65,5 +67,13 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row-reverse', alignItems: 'flex-start' },
   middle: { flexGrow: 1, justifyContent: 'flex-end', gap: space.md },
   portrait: { justifyContent: 'center' },
-  trouble: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: size.dialog, maxHeight: '55%', alignSelf: 'center', borderRadius: radius.card },
+  trouble: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: '100%',
+    maxWidth: size.dialog,
+    maxHeight: '55%',
+    alignSelf: 'center',
+    borderRadius: radius.card,
+  },
 });

@@ -5,14 +5,7 @@ import { DeviceCheck } from '../../components/call/DeviceCheck';
 import { DeviceProblem } from '../../components/call/DeviceProblem';
 import { PlaceTip } from '../../components/call/PlaceTip';
 import { WaitingStatus } from '../../components/call/WaitingStatus';
-import {
-  Button,
-  ConfirmDialog,
-  EmergencyNotice,
-  Notice,
-  QueryView,
-  Screen,
-} from '../../components/common';
+import { Button, ConfirmDialog, EmergencyNotice, Notice, QueryView, Screen } from '../../components/common';
 import { isPaidByCard } from '../../components/visits/visitWords';
 import { useQueuePlace, useStandBy } from '../../hooks/useMeeting';
 import { useCancelVisit } from '../../hooks/visits';

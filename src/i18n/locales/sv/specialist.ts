@@ -5,7 +5,7 @@ export const specialist: typeof english = {
     title: 'Min dag',
     visits: 'Besök',
     emptyTitle: 'Inga besök den här dagen',
-    emptyText: 'Patienter bokar de tider som du lägger till under Tillgänglighet.',
+    emptyText: 'Patienter bokar de tider som du lägger till under Mina tider.',
   },
   presence: {
     present: 'Här nu',

@@ -13,6 +13,12 @@ export type Specialist = z.input<typeof specialist>;
 const freeSlot = z.object({ id, start: instant });
 export type FreeSlot = z.input<typeof freeSlot>;
 
+/** The same, passed on as the database wrote it. Converting a week of them would take a third of the request. */
+const listedSlot = z.object({
+  id: z.string().meta({ format: 'uuid' }),
+  start: z.string().meta({ format: 'date-time' }),
+});
+
 /** A time together with whom it is with. */
 const offer = freeSlot.extend({ specialist });
 export type Offer = z.input<typeof offer>;
@@ -43,7 +49,7 @@ export const bookingRoutes = {
     params: byId,
     query: z.object({ from: clinicDay }),
     /** `later` is the first free time after those days. */
-    reply: z.object({ slots: z.array(freeSlot), later: instant.nullable() }),
+    reply: z.object({ slots: z.array(listedSlot), later: instant.nullable() }),
   },
   'GET /slots/:id': {
     summary: 'One slot and, if it has gone to someone else, the nearest free times in its specialty',

@@ -3,11 +3,13 @@ import {
   clinicInstant,
   UNFINISHED_STATUSES,
   type ClinicDay,
+  type FreeSlot,
   type Specialty,
 } from '@hemstund/contract';
 import { and, asc, desc, eq, gte, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { oncePer, type Queries } from '../db/database';
+import { isOneOf } from '../db/schema/columns';
 import { specialists, users } from '../db/schema/people';
 import { slots, visits } from '../db/schema/visits';
 import { Refusal } from '../http/refusal';
@@ -21,7 +23,12 @@ const now = sql.placeholder('now');
 const isOnOffer = sql<boolean>`(${slots.status} <> 'booked' and ${slots.start} > ${now}
   and (${slots.heldUntil} is null or ${slots.heldUntil} <= ${now}))`;
 
-const isActiveUser = and(eq(users.id, specialists.userId), isNull(users.deactivatedAt));
+/** Naming the role lets PostgreSQL pass over the patients. */
+const isActiveUser = and(
+  eq(users.id, specialists.userId),
+  isOneOf(users.role, ['specialist']),
+  isNull(users.deactivatedAt),
+);
 
 const specialistFields = {
   id: specialists.userId,
@@ -83,8 +90,10 @@ const weekOfSlots = oncePer((db: Queries) => {
   return db
     .select({
       // One JSON value is read several times as fast as a row a slot.
-      slots: sql<[id: string, startMs: number][] | null>`(
-        select json_agg(json_build_array(id, date_part('epoch', start) * 1000)) from ${week} as week)`,
+      slots: sql<FreeSlot[]>`(
+        select coalesce(json_agg(slot), '[]') from (
+          select id, to_char(start at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as start from ${week} as week
+        ) as slot)`,
       later: sql`(select start from ${later} as later)`.mapWith(slots.start),
     })
     .from(specialists)
@@ -101,10 +110,7 @@ export async function listWeek({ db, clock }: Context, id: string, firstDay: Cli
     until: clinicInstant(addClinicDays(firstDay, DAYS_LISTED)),
   });
   if (!week) throw new Refusal('not_found');
-  return {
-    slots: (week.slots ?? []).map(([id, startMs]) => ({ id, start: new Date(Math.round(startMs)) })),
-    later: week.later,
-  };
+  return week;
 }
 
 const slotById = oncePer((db: Queries) =>

@@ -2,6 +2,7 @@ import { chargeReasonFor } from '@hemstund/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { enqueue } from '../background/jobs';
 import { oncePer, type Queries, type Transaction } from '../db/database';
+import { placeholders } from '../db/placeholders';
 import { charges, payments, type ChargeRow, type PaymentRow } from '../db/schema/money';
 import { visits, type VisitRow } from '../db/schema/visits';
 
@@ -13,7 +14,7 @@ const statements = oncePer((db: Queries) => ({
     .prepare('payments_of_visit'),
   voidOtherCharge: db
     .update(charges)
-    .set({ voidedAt: sql`${sql.placeholder('now')}` })
+    .set(placeholders('voidedAt'))
     .where(
       and(
         eq(charges.visitId, sql.placeholder('visitId')),
@@ -24,14 +25,7 @@ const statements = oncePer((db: Queries) => ({
     .prepare('void_other_charge'),
   saveLiveCharge: db
     .insert(charges)
-    .values({
-      visitId: sql.placeholder('visitId'),
-      amountSek: sql.placeholder('amountSek'),
-      reason: sql.placeholder('reason'),
-      status: sql.placeholder('status'),
-      providerRef: sql.placeholder('providerRef'),
-      createdAt: sql.placeholder('now'),
-    })
+    .values(placeholders('visitId', 'amountSek', 'reason', 'status', 'providerRef', 'createdAt'))
     .onConflictDoUpdate({
       target: charges.visitId,
       targetWhere: isNull(charges.voidedAt),
@@ -103,9 +97,9 @@ async function saveCharge(
   now: Date,
 ): Promise<void> {
   const reason = chargeReasonFor(visit.status);
-  const charge = { ...standing, visitId: visit.id, amountSek: visit.priceSek, reason, now };
+  const charge = { ...standing, visitId: visit.id, amountSek: visit.priceSek, reason };
 
-  if (reason !== 'visit') await statements(tx).voidOtherCharge.execute(charge);
-  if (reason) await statements(tx).saveLiveCharge.execute(charge);
+  if (reason !== 'visit') await statements(tx).voidOtherCharge.execute({ ...charge, voidedAt: now });
+  if (reason) await statements(tx).saveLiveCharge.execute({ ...charge, createdAt: now });
   else if (visit.paymentId) await tx.update(charges).set(standing).where(eq(charges.visitId, visit.id));
 }

@@ -1,6 +1,7 @@
 import { canMove, isFinished, VISIT_PRICE_SEK, type CancelCause, type VisitStatus } from '@hemstund/contract';
-import { eq } from 'drizzle-orm';
-import { onlyRow, type Queries, type Transaction } from '../db/database';
+import { eq, sql } from 'drizzle-orm';
+import { oncePer, onlyRow, type Queries, type Transaction } from '../db/database';
+import { placeholders } from '../db/placeholders';
 import { slots, visits, type SlotRow, type VisitRow } from '../db/schema/visits';
 import { joinQueue, leaveQueue } from '../dropIn/queue';
 import { Refusal } from '../http/refusal';
@@ -8,23 +9,58 @@ import { queueBookingMail, queueCancellationMail } from '../mail/queue';
 import { settleMoney } from '../payments/settleMoney';
 import { publish, type Topic } from '../realtime/publish';
 
-export type NewVisit = Omit<typeof visits.$inferInsert, 'priceSek' | 'createdAt'>;
+const FIELDS_AT_START = [
+  'patientId',
+  'specialistId',
+  'slotId',
+  'kind',
+  'specialty',
+  'status',
+  'reason',
+  'agreementCode',
+  'scheduledAt',
+  'endsAt',
+  'holdExpiresAt',
+] as const;
+
+type NewVisit = Pick<typeof visits.$inferInsert, (typeof FIELDS_AT_START)[number]>;
 type VisitChanges = Partial<Omit<VisitRow, 'id' | 'status'>>;
+
+const statements = oncePer((tx: Transaction) => ({
+  lockVisit: tx
+    .select()
+    .from(visits)
+    .where(eq(visits.id, sql.placeholder('id')))
+    .for('no key update')
+    .prepare('lock_visit'),
+  insertVisit: tx
+    .insert(visits)
+    .values(placeholders(...FIELDS_AT_START, 'priceSek', 'createdAt'))
+    .returning()
+    .prepare('insert_visit'),
+  markSlot: tx
+    .update(slots)
+    .set(placeholders('status', 'heldUntil'))
+    .where(eq(slots.id, sql.placeholder('slotId')))
+    .prepare('mark_slot'),
+}));
 
 export const isCancelled = (status: VisitStatus) => status === 'cancelled' || status === 'late_cancelled';
 
 /** Whoever changes a visit, its charge or its payments takes this lock first. */
 export async function lockVisit(tx: Transaction, id: string): Promise<VisitRow> {
-  const [visit] = await tx.select().from(visits).where(eq(visits.id, id)).for('no key update');
+  const [visit] = await statements(tx).lockVisit.execute({ id });
   if (!visit) throw new Refusal('not_found');
   return visit;
 }
 
 export async function createVisit(tx: Transaction, values: NewVisit, now: Date): Promise<VisitRow> {
-  const created = await tx
-    .insert(visits)
-    .values({ ...values, priceSek: VISIT_PRICE_SEK, createdAt: now })
-    .returning();
+  const given = Object.fromEntries(FIELDS_AT_START.map((field) => [field, values[field] ?? null]));
+  const created = await statements(tx).insertVisit.execute({
+    ...given,
+    priceSek: VISIT_PRICE_SEK,
+    createdAt: now,
+  });
   return applyConsequences(tx, null, onlyRow(created), now);
 }
 
@@ -67,10 +103,11 @@ async function saveVisit(tx: Transaction, { id }: VisitRow, changes: Partial<Vis
 async function applyConsequences(tx: Transaction, from: VisitStatus | null, visit: VisitRow, now: Date) {
   const { id, kind, status, slotId, holdExpiresAt } = visit;
   if (slotId && slotStatusFor(status) !== slotStatusFor(from)) {
-    await tx
-      .update(slots)
-      .set({ status: slotStatusFor(status), heldUntil: holdExpiresAt })
-      .where(eq(slots.id, slotId));
+    await statements(tx).markSlot.execute({
+      slotId,
+      status: slotStatusFor(status),
+      heldUntil: holdExpiresAt,
+    });
   }
 
   if (status === 'scheduled') {

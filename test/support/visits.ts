@@ -1,9 +1,7 @@
-import { expect } from 'vitest';
 import { REASON, type Clinic } from './clinic';
 
 export const PRICE_ORE = 35_000;
 const RETURN_URL = 'hemstund://app/paid';
-const TABLES = ['slots', 'visits', 'charges', 'payments', 'pending_emails', 'tasks', 'queue_entries'];
 
 export const bookingOf = (slot, more = {}) => ({ body: { slotId: slot.id, reason: REASON, ...more } });
 export const checkoutOf = (visit) => ({ params: visit, body: { returnUrl: RETURN_URL } });
@@ -43,12 +41,4 @@ export const mailSubjects = (clinic: Clinic) =>
 
 export async function rowsOf(clinic: Clinic, table: string, orderBy = 'id') {
   return (await clinic.db.$client.query(`select * from ${table} order by ${orderBy}`)).rows;
-}
-
-/** Expects the refusal, and that it left slots, visits, money, mail, tasks and the queue as they were. */
-export async function expectRefusal(clinic: Clinic, code: string, person, key, input) {
-  const everything = () => Promise.all(TABLES.map((table) => rowsOf(clinic, table)));
-  const before = await everything();
-  expect(await person.refusal(key, input)).toBe(code);
-  expect(await everything()).toEqual(before);
 }

@@ -2,11 +2,11 @@ import { MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { REASON } from '../../../test/support/clinic';
 import { test } from '../../../test/support/clinicTest';
+import { expectRefusal } from '../../../test/support/refusals';
 import {
   bookingOf,
   cancel,
   checkoutOf,
-  expectRefusal,
   hold,
   keptOre,
   mailSubjects,

@@ -1,16 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
-import {
-  bookFor,
-  expectRefusal,
-  hold,
-  keptOre,
-  mailSubjects,
-  PRICE_ORE,
-  rowsOf,
-  scene,
-} from '../../../test/support/visits';
+import { expectRefusal } from '../../../test/support/refusals';
+import { bookFor, hold, keptOre, mailSubjects, PRICE_ORE, rowsOf, scene } from '../../../test/support/visits';
 import { agreements } from '../db/schema/agreements';
 
 test('a staff booking is scheduled at once, once, and the patient pays afterwards', async ({ clinic }) => {

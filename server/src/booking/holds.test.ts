@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
+import { expectRefusal } from '../../../test/support/refusals';
 import {
   bookingOf,
   cancel,
   checkoutOf,
-  expectRefusal,
   hold,
   keptOre,
   mailSubjects,

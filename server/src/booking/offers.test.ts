@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
-import { bookingOf, expectRefusal, hold, scene } from '../../../test/support/visits';
+import { expectRefusal } from '../../../test/support/refusals';
+import { bookingOf, hold, scene } from '../../../test/support/visits';
 
 const weekOf = (patient, specialist, from = '2027-02-01') =>
   patient.call('GET /specialists/:id/slots', { params: specialist, query: { from } });

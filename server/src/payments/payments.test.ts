@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
+import { expectRefusal } from '../../../test/support/refusals';
 import {
   bookFor,
   checkoutOf,
-  expectRefusal,
   hold,
   keptOre,
   mailSubjects,

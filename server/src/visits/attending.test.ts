@@ -2,10 +2,10 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, PAGE_SIZE } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { REASON } from '../../../test/support/clinic';
 import { test } from '../../../test/support/clinicTest';
+import { expectRefusal } from '../../../test/support/refusals';
 import {
   bookFor,
   cancel,
-  expectRefusal,
   hold,
   keptOre,
   openPage,

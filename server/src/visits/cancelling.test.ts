@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
+import { expectRefusal } from '../../../test/support/refusals';
 import {
   bookFor,
   cancel,
-  expectRefusal,
   hold,
   keptOre,
   mailSubjects,

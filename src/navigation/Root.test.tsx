@@ -1,10 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { press } from '../../test/app/controls';
 import { EID, refusal, sampleVisit } from '../../test/app/render';
 import { renderApp } from '../../test/app/renderApp';
 import { createScriptedRoom } from '../../test/app/scriptedRoom';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test.each([
   ['patient', ['Home', 'My visits', 'Messages, 2 unread', 'Profile']],

@@ -1,6 +1,6 @@
 import type { User } from '@hemstund/contract';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { IncomingCall } from '../components/call/IncomingCall';
 import { MediaRoomContext } from '../hooks/useMediaRoom';
 import type { Services } from '../hooks/useServices';
@@ -23,7 +23,7 @@ const showingVisit = (visitId: string) => ({
 
 function SignedIn({ user, account, room }: { user: User; account: Account; room: MediaRoom }) {
   useEffect(() => account.run(), [account]);
-  const linkedVisitId = useSignIn((signIn) => signIn.linkedVisitId);
+  const [{ linkedVisitId }] = useState(useSignIn.getState);
 
   return (
     <UserContext value={user}>

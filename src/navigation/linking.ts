@@ -2,11 +2,15 @@ import { APP_SCHEME } from '@hemstund/contract';
 import type { LinkingOptions } from '@react-navigation/native';
 import type { SignedOutRoutes, StackRoutes } from './routes';
 
-const prefixes = [`${APP_SCHEME}://`];
+const onPhones = {
+  prefixes: [`${APP_SCHEME}://`],
+  // The link that started the app is followed once, by services/linkedVisit, and not after every sign-in.
+  getInitialURL: () => null,
+};
 const notices = { Terms: 'terms', Privacy: 'privacy', Contact: 'contact' };
 
 export const signedOutLinking: LinkingOptions<SignedOutRoutes> = {
-  prefixes,
+  ...onPhones,
   config: {
     path: 'app',
     initialRouteName: 'Welcome',
@@ -15,7 +19,7 @@ export const signedOutLinking: LinkingOptions<SignedOutRoutes> = {
 };
 
 export const signedInLinking: LinkingOptions<StackRoutes> = {
-  prefixes,
+  ...onPhones,
   config: {
     path: 'app',
     initialRouteName: 'Tabs',

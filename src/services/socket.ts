@@ -45,9 +45,9 @@ function connect(): void {
 function receive(event: ServerEvent): void {
   if (event.type === 'session.ended') return endSession(event.code);
   if (event.type === 'welcome') {
-    reportReachable(true);
     welcomed = true;
     failures = 0;
+    reportReachable(true);
   }
   next(() => ping(pace().pongWithinMs), pace().pingEveryMs);
   emit(event);
@@ -81,6 +81,13 @@ function check(): void {
   else connect();
 }
 
+/** A try that began while the network was away could hang until its deadline. */
+function resume(): void {
+  if (welcomed) return check();
+  disconnect();
+  connect();
+}
+
 function subscribe(listener: (event: SocketEvent) => void): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
@@ -93,7 +100,7 @@ export const socket = {
     token = sessionToken;
     failures = 0;
     connect();
-    return stopAll(onBackOnline(check), onReturnToFront(check), () => {
+    return stopAll(onBackOnline(resume), onReturnToFront(check), () => {
       token = null;
       clearTimeout(timer);
       disconnect();

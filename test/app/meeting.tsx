@@ -1,4 +1,3 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
 import { IncomingCall } from '../../src/components/call/IncomingCall';
 import { MeetingScreen } from '../../src/screens/call/MeetingScreen';
 import { inMinutes, renderScreen, sampleVisit } from './render';
@@ -12,8 +11,7 @@ export const RECORD = {
 };
 export const UNDER_WAY = { status: 'in_call', calledAt: inMinutes(-3), answeredAt: inMinutes(-3) };
 
-export const button = (name) => screen.findByRole('button', { name });
-export const press = async (name) => fireEventAsync.press(await button(name));
+export { button, press } from './controls';
 
 const MeetingInApp = (props) => (
   <>

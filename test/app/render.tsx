@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider, timeoutManager } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { notifyManager, QueryClientProvider, timeoutManager } from '@tanstack/react-query';
+import { act, renderAsync } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Look } from '../../src/components/app/Look';
 import { SnackbarHost } from '../../src/components/common';
@@ -26,6 +26,9 @@ import { startScriptedServer } from './scriptedServer';
 
 export * from './samples';
 export { refusal } from './scriptedServer';
+
+// A reply can arrive between two steps of a test.
+notifyManager.setNotifyFunction(act);
 
 // React Query keeps unused replies for minutes, which should not keep Jest waiting.
 timeoutManager.setTimeoutProvider({

@@ -4,12 +4,12 @@ import { sessions } from '../../server/src/db/schema/people';
 import { startSession } from '../../server/src/sessions/sessions';
 import { REASON } from '../support/clinic';
 import { controlApi } from './support/apiNetwork';
+import { shown } from './support/booking';
 import { button } from './support/call';
 import { expect, test } from './support/fixtures';
 import { openAs, signInAs } from './support/signIn';
 
 const heading = (page, name) => page.getByRole('heading', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const savedOnDevice = async (page) => JSON.stringify(await page.context().storageState({ indexedDB: true }));
 

@@ -28,6 +28,8 @@ test('a new patient signs in, saves an e-mail and has no upcoming visits @accept
   ]);
   expect(page.context().pages()).toHaveLength(1);
 
+  // Back would lead to Welcome, which is not for someone who is signed in.
+  await page.goBack();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Svenska' }).click();
@@ -38,17 +40,20 @@ test('a new patient signs in, saves an e-mail and has no upcoming visits @accept
 });
 
 test('cancelled, failed and timed out each say so and leave a retry', async ({ clinic, page }) => {
+  const { bankId } = clinic.standIns;
   await page.goto('/');
   await answerEid(page, 'Cancel');
   await expect(page.getByText('The sign-in was cancelled')).toBeVisible();
-  await answerEid(page, 'Fail');
+  await button(page, 'Sign in with e-ID').click();
+  await expect(button(page, 'Open the e-ID app')).toBeEnabled();
+  bankId.fail(bankId.waiting()[0].autoStartToken, 'aHintOfTomorrow');
   await expect(page.getByText('The sign-in failed')).toBeVisible();
 
   await button(page, 'Sign in with e-ID').dblclick({ delay: 50 });
   await expect(button(page, 'Open the e-ID app')).toBeEnabled();
   await page.bringToFront();
   await expectAccessible(page);
-  expect(clinic.standIns.bankId.waiting()).toHaveLength(1);
+  expect(bankId.waiting()).toHaveLength(1);
   await clinic.pass(SIGN_IN_TIMEOUT_MS);
   await expect(page.getByText('timed out after 3 minutes')).toBeVisible();
   await expect(button(page, 'Sign in with e-ID')).toBeEnabled();

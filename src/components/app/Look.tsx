@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Appearance, Platform, useColorScheme, View } from 'react-native';
 import { usePreferences } from '../../store/preferences';
 import { useSession } from '../../store/session';
 import { themedStyles, ThemeProvider } from '../../theme';
@@ -10,6 +10,11 @@ export function Look({ children }: PropsWithChildren) {
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = usePreferences((preferences) => preferences.theme);
   const staff = useSession(({ user }) => user !== null && user.role !== 'patient');
+
+  useEffect(() => {
+    // A phone's keyboard and pickers follow this.
+    if (Platform.OS !== 'web') Appearance.setColorScheme(theme === 'device' ? 'unspecified' : theme);
+  }, [theme]);
 
   return (
     <ThemeProvider scheme={theme === 'device' ? deviceScheme : theme} staff={staff}>

@@ -2,6 +2,7 @@ import { countCharacters } from '@hemstund/contract';
 import { useId, type Ref } from 'react';
 import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { noteTouch } from '../../services/activity';
 import { cx, radius, size, space, themedStyles, typeScale } from '../../theme';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -31,6 +32,8 @@ export function TextField({ label, hint, error, maxCharacters, ...input }: TextF
       </Text>
       <TextInput
         {...input}
+        // A phone's keyboard is outside the app, so typing would otherwise not count as activity.
+        onChange={noteTouch}
         mode="outlined"
         error={Boolean(error)}
         aria-label={label}

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { press } from '../../../test/app/controls';
 import { disk, keychain } from '../../../test/app/device';
 import { refusal, renderScreen, USERS } from '../../../test/app/render';
 import { renderApp } from '../../../test/app/renderApp';
@@ -7,8 +8,7 @@ import { ProfileScreen } from './ProfileScreen';
 
 const SAVE = 'PUT /me/profile';
 const saved = ({ body }) => ({ ...USERS.patient, ...body });
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 test('a new patient must save a valid e-mail address before Home', async () => {
   const server = await renderApp({ user: { email: null }, replies: { [SAVE]: saved } });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { press } from '../../../test/app/controls';
 import { keychain } from '../../../test/app/device';
 import { EID, preparePhone, refusal, renderScreen } from '../../../test/app/render';
 import { launchApp, renderApp } from '../../../test/app/renderApp';
@@ -7,7 +8,6 @@ import { ContactScreen } from './ContactScreen';
 
 const START = 'POST /auth/eid/start';
 const RESULT = 'GET /auth/eid/result';
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const openWelcome = (phone?) =>
   renderApp({ role: null, replies: { [START]: EID.started, [RESULT]: EID.pending }, ...phone });
 

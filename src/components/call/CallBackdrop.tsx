@@ -10,7 +10,7 @@ export function CallBackdrop({ picture, children }: PropsWithChildren<{ picture?
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <LinearGradient
-      colors={[colors.headerTo, colors.headerFrom]}
+      colors={[colors.headerTo, colors.headerFrom, colors.page]}
       style={[styles.ground, { backgroundColor: colors.page }]}
     >
       {picture}

@@ -53,9 +53,11 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: size.dialog,
     alignSelf: 'center',
     flexDirection: 'row',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xxs,
     paddingVertical: space.sm,
     borderRadius: radius.header,
+    borderWidth: size.rule,
+    borderColor: colors.rule,
     backgroundColor: colors.overVideo,
   },
 }));

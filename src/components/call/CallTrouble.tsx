@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMediaRoom, useRoomState } from '../../hooks/useMediaRoom';
+import { useConnection } from '../../store/connection';
 import { Button } from '../common';
 import { Advice } from './Advice';
 
@@ -10,9 +11,11 @@ export function CallTrouble() {
   const room = useMediaRoom();
   const phase = useRoomState((state) => state.phase);
   const staysPoor = useRoomState((state) => state.staysPoor);
+  const offline = useConnection((connection) => connection.status !== 'online');
   const [keepsVideo, setKeepsVideo] = useState(false);
 
-  if (phase === 'reconnecting') {
+  // A live call does without the server, but one that is being put through cannot.
+  if (phase === 'reconnecting' || (offline && phase !== 'live' && phase !== 'lost')) {
     return (
       <Advice
         icon="wifi"

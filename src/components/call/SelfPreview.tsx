@@ -18,14 +18,15 @@ export function SelfPreview() {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
   const switches = useDeviceSwitches();
-  const failed = useRoomState((room) => hasFailed(room.camera));
+  const camera = useRoomState((room) => room.camera);
+  const blank = useRoomState((room) => room.localStream === null);
   const absent = useRoomState(whyNoPicture);
   const shape = width > height ? 'wide' : 'upright';
 
   return (
-    <View style={[styles.preview, styles[failed ? 'empty' : shape]]}>
+    <View style={[cx(styles, 'preview', { blank }), styles[hasFailed(camera) ? 'empty' : shape]]}>
       <OwnPicture absent={t(absent)} />
-      {!failed && (
+      {camera === 'ok' && (
         <View style={styles.switches}>
           {Object.entries(switches).map(([device, { off, ...button }]) => (
             <View key={device} style={cx(styles, 'disc', { off })}>
@@ -43,8 +44,8 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
-    backgroundColor: colors.tones.primary.tint,
   },
+  blank: { backgroundColor: colors.tones.primary.tint },
   upright: { aspectRatio: 4 / 3 },
   wide: { aspectRatio: 2 },
   empty: { paddingVertical: space.md },

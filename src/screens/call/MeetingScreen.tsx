@@ -43,7 +43,7 @@ function Meeting({ visit }: { visit: VisitSummary }) {
   const { role } = useUser();
   const name = useOtherName(visit);
   const { phase, joining } = useMeetingRoom(visit.id);
-  useStayAwake();
+  useStayAwake(phase);
 
   function view() {
     if (phase === 'closed') return null;

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { button, press, renderMeeting, UNDER_WAY } from '../../../test/app/meeting';
+import { reportReachable } from '../../store/connection';
 
 async function renderLiveCall(options = {}) {
   const meeting = await renderMeeting(UNDER_WAY, options);
@@ -84,6 +85,15 @@ describe('a live call', () => {
     await play({ phase: 'lost' });
     await press('Reconnect');
     expect(phase()).toBe('reconnecting');
+  });
+
+  test('minds a lost server only until the call is through', async () => {
+    const { server, play } = await renderLiveCall();
+    server.reachable = false;
+    await act(async () => reportReachable(false));
+    expect(screen.queryByText('Reconnecting')).toBeNull();
+    await play({ phase: 'ringing' });
+    expect(screen.getByText('Reconnecting')).toBeVisible();
   });
 
   test('tells screen readers of each change', async () => {

@@ -26,7 +26,7 @@ export const specialist = {
   close: {
     action: 'Close visit',
     note: 'Note',
-    noteHint: 'The patient can read the note. Your draft is kept on this device until you close the visit.',
+    noteHint: 'The patient can read the note. Your draft stays on this device unless you sign out.',
     followUp: 'Follow-up needed',
     followUpHint: 'A coordinator gets a task to book it.',
     confirm: 'Save and close visit',

@@ -28,7 +28,7 @@ export const specialist: typeof english = {
   close: {
     action: 'Avsluta besöket',
     note: 'Anteckning',
-    noteHint: 'Patienten kan läsa anteckningen. Utkastet sparas på enheten tills du avslutar besöket.',
+    noteHint: 'Patienten kan läsa anteckningen. Utkastet ligger kvar på enheten om du inte loggar ut.',
     followUp: 'Återbesök behövs',
     followUpHint: 'En koordinator får i uppgift att boka det.',
     confirm: 'Spara och avsluta besöket',

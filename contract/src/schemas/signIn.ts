@@ -48,7 +48,7 @@ export const signInRoutes = {
       method: z.enum(['this_device', 'other_device']),
       device: z.enum(['mobile', 'computer']),
       language: z.enum(LANGUAGES),
-      returnUrl: returnUrl.optional(),
+      returnUrl: returnUrl.regex(/^[!-~]+$/, 'Percent-encode the address.').optional(),
     }),
     reply: z.discriminatedUnion('status', [
       z.object({

@@ -24,7 +24,12 @@ export async function collect(context: Context, which: SQL): Promise<void> {
     .set({ collectAt: addSeconds(now, TURN_SECONDS) })
     .where(and(which, isCollectable(now)))
     .returning();
-  if (!attempt?.order) return;
+  if (!attempt) return;
+  if (!attempt.order) {
+    // The server that was making its first order has died.
+    await updateAttempt(db, attempt.id, { failure: 'timed_out' });
+    return;
+  }
 
   const { orderRef } = attempt.order;
   await eid.collect(orderRef).then(

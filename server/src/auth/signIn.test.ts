@@ -108,6 +108,9 @@ describe('who gets in', () => {
     expect(await attemptAt(clinic, { returnUrl: 'https://elsewhere.example/' }).refusedStart()).toBe(
       'invalid_input',
     );
+    expect(await attemptAt(clinic, { returnUrl: 'hemstund://back/\0/x' }).refusedStart()).toBe(
+      'invalid_input',
+    );
     expect(await attemptAt(clinic, {}, 'short').refusedStart()).toBe('invalid_input');
     expect(clinic.standIns.bankId.waiting()).toEqual([]);
     expect(await clinic.db.$count(signInAttempts)).toBe(0);
@@ -177,6 +180,13 @@ describe('repeats and races', () => {
     await clinic.pass(SIGN_IN_TIMEOUT_MS - 10 * SECOND_MS);
     await clinic.pass(3 * MINUTE_MS - 1);
     expect(await slow.result()).toMatchObject({ status: 'complete' });
+  });
+
+  test('an attempt whose server died before it had an order still ends', async ({ clinic }) => {
+    const attempt = await started(clinic);
+    await clinic.db.update(signInAttempts).set({ order: null, collectAt: signInAttempts.expiresAt });
+    await clinic.pass(SIGN_IN_TIMEOUT_MS);
+    expect(await attempt.result()).toEqual(failed('timed_out'));
   });
 
   test('cancelling ends the order, also one that is still being made', async ({ clinic }) => {

@@ -1,7 +1,7 @@
 import { SECOND_MS, type VisitSummary } from '@hemstund/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { paymentReturnUrl, showPaymentPage } from '../services/paymentPage';
+import { PAYMENT_RETURN_URL, showPaymentPage } from '../services/paymentPage';
 import { routeQuery } from '../services/queries/options';
 import { useApiMutation } from './useApi';
 import { useVisitMutation } from './useVisit';
@@ -34,7 +34,7 @@ export function useCardPayment({ id, status }: VisitSummary) {
     // A browser that blocked the page lets it through when it opens in the tap itself, with no request first.
     if (blockedUrl) return show(blockedUrl);
     checkout.mutate(
-      { params, body: { returnUrl: paymentReturnUrl() } },
+      { params, body: { returnUrl: PAYMENT_RETURN_URL } },
       { onSuccess: ({ pageUrl }) => show(pageUrl) },
     );
   }

@@ -3,6 +3,7 @@ import { REASON } from '../support/clinic';
 import { openPaymentPage, reachLastStep, reasonField, shown, standing } from './support/booking';
 import { button } from './support/call';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { pressByKeyboard, tabTo, typeByKeyboard } from './support/keyboard';
 import { openAs } from './support/signIn';
 
 test('a patient chooses specialist and time, and pays after five taps @acceptance-02', async ({
@@ -38,30 +39,20 @@ test('a patient chooses specialist and time, and pays after five taps @acceptanc
   await expect(page.getByRole('timer', { name: 'Starts in 3 days' })).toBeVisible();
 });
 
-test('First available reaches the payment page in three presses, by keyboard alone', async ({
-  page,
+test('First available reaches the payment page in three presses, by keyboard and from abroad', async ({
+  newPhone,
   clinic,
 }) => {
+  const page = await newPhone({ timezoneId: 'America/New_York' });
   await clinic.slot(await clinic.specialist(), '2027-02-04T09:00:00Z');
   await clinic.slot(await clinic.specialist({ givenName: 'Omar' }), '2027-02-01T14:00:00Z');
   await openAs(page, await clinic.patient());
 
-  async function tabTo(control) {
-    for (let stops = 0; stops < 12; stops++) {
-      if (await control.evaluate((element) => element === document.activeElement)) return;
-      await page.keyboard.press('Tab');
-    }
-    throw new Error(`Tab never reached ${control}`);
-  }
-
-  for (const name of ['Book a visit', 'First available, Dermatology: Today at 15:00']) {
-    await tabTo(button(page, name));
-    await page.keyboard.press('Enter');
-  }
+  await pressByKeyboard(button(page, 'Book a visit'));
+  await pressByKeyboard(button(page, 'First available, Dermatology: Today at 15:00 (09:00 your time)'));
   await expect(shown(page, 'Omar Holm')).toBeVisible();
   await expect(shown(page, 'free cancellation has passed')).toBeVisible();
-  await tabTo(reasonField(page));
-  await page.keyboard.insertText(REASON);
+  await typeByKeyboard(reasonField(page), REASON);
   await tabTo(button(page, 'Confirm and pay 350 SEK'));
   const [paymentPage] = await Promise.all([page.waitForEvent('popup'), page.keyboard.press('Space')]);
   await expect(button(paymentPage, 'Pay 350 SEK')).toBeVisible();

@@ -17,7 +17,14 @@ interface DialogProps extends PropsWithChildren {
 export function PlainDialog({ visible, title, onDismiss, children }: DialogProps) {
   const styles = useStyles();
   return (
-    <Modal visible={visible} transparent statusBarTranslucent onRequestClose={onDismiss} aria-label={title}>
+    <Modal
+      visible={visible}
+      transparent
+      supportedOrientations={['portrait', 'landscape']}
+      statusBarTranslucent
+      onRequestClose={onDismiss}
+      aria-label={title}
+    >
       <Dialog visible onDismiss={onDismiss} dismissable={false} style={styles.dialog}>
         <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
           <Heading>{title}</Heading>

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { ErrorState, LoadingState, QueryView } from './States';
 
@@ -16,6 +17,10 @@ const Gap = () => <View style={styles.gap} />;
 
 /** A list that fetches its next page near the end. It is the body of a `<Screen scroll={false}>`. */
 export function PagedList<Item extends { id: string }>({ query, renderItem, empty, header }: Props<Item>) {
+  const focused = useIsFocused();
+  // A covered screen has no size in a browser. FlashList would learn that rows have none, and stop drawing them.
+  if (!focused && Platform.OS === 'web') return null;
+
   const fetchMore = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };

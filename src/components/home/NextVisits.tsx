@@ -11,6 +11,7 @@ import { HoldCountdown, holdLeftMs } from '../visits/HoldCountdown';
 import { NoUpcomingVisits } from '../visits/NoUpcomingVisits';
 import { isActionable, TestDevicesButton, VisitAction } from '../visits/VisitAction';
 import { VisitWho } from '../visits/VisitCard';
+import { OwedBadge } from '../visits/VisitStatusBadge';
 import { isOwed } from '../visits/visitWords';
 import { StartCountdown } from './StartCountdown';
 
@@ -49,6 +50,7 @@ function NextVisitCard({ visit, now }: { visit: VisitSummary; now: Instant }) {
             {t(held ? 'visits.status.pending_payment' : 'home.nextVisit')}
           </Text>
           <Heading>{start ? formatDayAndTime(start, now) : t('home.whenYourTurnComes')}</Heading>
+          <OwedBadge visit={visit} />
         </View>
         {held ? (
           <HoldCountdown leftMs={holdLeftMs(visit, now)} />
@@ -76,6 +78,6 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     paddingHorizontal: space.xs,
   },
-  when: { flexGrow: 1, flexShrink: 1, flexBasis: size.textColumn },
+  when: { gap: space.xxs, flexGrow: 1, flexShrink: 1, flexBasis: size.textColumn },
   who: { padding: space.md, borderRadius: radius.tile, backgroundColor: colors.page },
 }));

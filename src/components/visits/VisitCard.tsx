@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { size, space, themedStyles } from '../../theme';
 import { formatDayAndTime, specialtyName } from '../../utils/format';
-import { Badge, Card, CardRow, IconTile, Initials, Text } from '../common';
-import { VisitStatusBadge } from './VisitStatusBadge';
-import { chargeText, isOwed, shownStart } from './visitWords';
+import { Card, CardRow, IconTile, Initials, Text } from '../common';
+import { OwedBadge, VisitStatusBadge } from './VisitStatusBadge';
+import { shownStart } from './visitWords';
 
 interface WhoProps {
   visit: VisitSummary;
@@ -48,7 +48,7 @@ export function VisitCard({ visit, now, forStaff, onPress }: CardProps) {
         <Text variant="label">{formatDayAndTime(shownStart(visit), now)}</Text>
         <VisitStatusBadge visit={visit} />
       </View>
-      {isOwed(visit) && <Badge tone="warning" icon="credit-card" label={chargeText(visit)} />}
+      <OwedBadge visit={visit} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
 import { checkAlways, checkOnceHealed } from '../../../test/support/moneyModel/checks';
-import { DAY_MS, MINUTE_MS } from '../../../test/support/moneyModel/model';
+import { DAY_MS, MINUTE_MS, Model } from '../../../test/support/moneyModel/model';
 import { stepsOf } from '../../../test/support/moneyModel/steps';
 import { createWorld, SLOTS_AHEAD_MS } from '../../../test/support/moneyModel/world';
 import { keptOre, PRICE_ORE } from '../../../test/support/visits';
@@ -53,12 +53,12 @@ test(
   'in any order of events a slot has one visit, and a visit costs nothing or its price, once',
   { timeout: TIMEOUT_MS },
   async ({ clinic }) => {
-    const world = await createWorld(clinic);
     const endings = new Set<string>();
 
     const property = fc.asyncProperty(fc.array(anyStep, { maxLength: 70, size: 'max' }), async (story) => {
       const keptBefore = sum(keptOre(clinic));
-      const model = await world.reset();
+      const world = await createWorld(clinic);
+      const model = new Model(clinic.clock.now().getTime());
       const steps = stepsOf(model, world);
       for (const [name, choices] of story) {
         await steps[name](choices);

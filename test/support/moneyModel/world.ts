@@ -35,8 +35,8 @@ export async function createWorld(clinic: Clinic) {
 
   /** The gateway's side of a visit. */
   async function checkoutsOf(visit: ModelVisit) {
-    const payments = await query('select id from payments where visit_id = $1 order by created_at', visit.id);
-    return payments.flatMap(({ id }) => gateway.find(id) ?? []);
+    const ids = (await query('select id from payments where visit_id = $1', visit.id)).map(({ id }) => id);
+    return gateway.books().filter(({ id }) => ids.includes(id));
   }
 
   const { code } = await clinic.agreement();

@@ -55,6 +55,7 @@ test(
     await button(page, /Rash on my arm.*Pending/).click();
     await expect(page.getByText("Pending until you're back online")).toHaveCount(2);
     await expect(button(page, /Open photo/)).toHaveCount(2);
+    await expect(page.getByText('In an emergency, call 112').last()).toBeInViewport({ ratio: 1 });
     expect(await clinic.db.$count(messages)).toBe(0);
 
     await page.unrouteAll();
@@ -69,7 +70,7 @@ test(
     const desk = await newPhone();
     await openAs(desk, await clinic.coordinator());
     await desk.getByRole('radio', { name: 'Inbox 2' }).click();
-    await button(desk, /Rash on my arm.*Alva Berg.*2 unread/).click();
+    await button(desk, /Alva Berg.*Rash on my arm.*2 unread/).click();
     await button(desk, 'Open photo 1').click();
     await expect(desk.getByAltText('Photo 1')).toHaveJSProperty('naturalWidth', 2000);
     await button(desk, 'Close').click();

@@ -44,6 +44,8 @@ export function MessageList({ messages, history, patient, onDiscarded }: Props) 
         )}
         <MessageBubble message={item} {...describe(item)} />
         {'pendingLocal' in item && <RefusalNotice key={item.id} message={item} onDiscarded={onDiscarded} />}
+        {/* As the list's footer, this would start out of sight in a short thread. */}
+        {item === last && awaitsReply && <WhatHappensNext />}
       </View>
     );
   }
@@ -59,7 +61,6 @@ export function MessageList({ messages, history, patient, onDiscarded }: Props) 
       maintainVisibleContentPosition={FOLLOW_THE_END}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={<Earlier history={history} />}
-      ListFooterComponent={awaitsReply ? <WhatHappensNext /> : null}
     />
   );
 }
@@ -97,7 +98,7 @@ function Earlier({ history }: Pick<OpenThread, 'history'>) {
 function WhatHappensNext() {
   const { t } = useTranslation();
   return (
-    <Text variant="secondary" centered style={styles.item}>
+    <Text variant="secondary" centered>
       {t('messages.clinicHours')} {t('common.emergency')}
     </Text>
   );

@@ -61,7 +61,7 @@ function Viewer({ base64, name, onClose }: { base64: string; name: string; onClo
   return (
     <Modal aria-label={name} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom + space.lg }]}>
-        <Jpeg base64={base64} aria-label={name} resizeMode="contain" style={styles.fill} />
+        <Jpeg base64={base64} accessible aria-label={name} resizeMode="contain" style={styles.fill} />
         <Button kind="secondary" icon="x" label={t('common.close')} onPress={onClose} />
       </View>
     </Modal>

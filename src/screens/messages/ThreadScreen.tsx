@@ -21,7 +21,7 @@ export function ThreadScreen({ navigation, route }: StackProps<'Thread'>) {
   return (
     <Screen
       key={destination.id}
-      scroll={false}
+      scroll={messages.length === 0}
       title={destination.subject || t('messages.conversation')}
       subtitle={role === 'patient' ? undefined : patient?.name}
       footer={!noSuchThread && <Composer thread={destination} />}

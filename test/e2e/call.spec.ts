@@ -53,11 +53,11 @@ test('a call outlasts a reload, a hang-up and a change of device', async ({ clin
   await test.step('a reload keeps mute and camera-off, and one tap returns', async () => {
     await button(page, 'Mute').click();
     await button(page, 'Camera off').click();
-    await expect(shown(laptop, "Alva Berg's camera is off")).toBeVisible();
+    await expect(shown(laptop, "Alva's camera is off")).toBeVisible();
     await page.reload();
     await button(page, 'Return to the call').click();
     await expectLiveMedia(page);
-    await expect(shown(laptop, 'Alva Berg is muted')).toBeVisible();
+    await expect(shown(laptop, 'Alva is muted')).toBeVisible();
     await Promise.all([expectSilence(laptop), expectAccessible(laptop)]);
     expect(await openedDevices(page)).toEqual(['audio live']);
   });

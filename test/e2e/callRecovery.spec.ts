@@ -86,8 +86,8 @@ test('after a long cut the button reconnects, and mute and camera-off hold', asy
   await Promise.all([expectSound(patient), expectFrames(specialist)]);
   await expectSilence(specialist);
   expect(await receivedMedia(patient)).toMatchObject({ frames: 0 });
-  await expect(specialist.getByText('Alva Berg is muted')).toBeVisible();
-  await expect(patient.getByText(/Holm's camera is off/)).toBeVisible();
+  await expect(specialist.getByText('Alva is muted')).toBeVisible();
+  await expect(patient.getByText("Ingrid's camera is off")).toBeVisible();
 
   await button(patient, 'Unmute').click();
   await button(specialist, 'Camera on').click();
@@ -102,7 +102,7 @@ test('the call goes on without the socket, and through a server restart', async 
   await clinic.server.stop();
   await expectLiveMedia(...pages);
   await button(patient, 'Mute').click();
-  await expect(specialist.getByText('Alva Berg is muted')).toBeVisible();
+  await expect(specialist.getByText('Alva is muted')).toBeVisible();
   await button(patient, 'Unmute').click();
   await clinic.server.start();
   await expect.poll(visit.presence).toMatchObject({ patientPresent: true });

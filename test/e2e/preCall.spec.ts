@@ -38,7 +38,7 @@ test('a denied camera is explained, and the call goes ahead with sound @acceptan
   await openAs(laptop, specialist);
   await button(laptop, /^Call patient/).click();
   await Promise.all([expectLiveMedia(page), expectSound(laptop)]);
-  await expect(shown(laptop, "Alva Berg's camera is off")).toBeVisible();
+  await expect(shown(laptop, "Alva's camera is off")).toBeVisible();
 
   await page.context().grantPermissions(['camera', 'microphone']);
   await button(page, 'Camera on').click();

@@ -28,5 +28,5 @@ export function CallBackdrop({ picture, children }: PropsWithChildren<{ picture?
 
 const styles = StyleSheet.create({
   ground: { flex: 1 },
-  content: { flex: 1, gap: space.sm, padding: space.md },
+  content: { flex: 1, padding: space.md },
 });

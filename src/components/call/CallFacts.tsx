@@ -25,7 +25,13 @@ export function CallFacts({ name, answeredAt }: { name: string; answeredAt: stri
 
   return (
     <View style={styles.plate}>
-      <Text variant="strong" role="heading" aria-level={1} maxFontSizeMultiplier={FRAME_TEXT_SCALE}>
+      <Text
+        variant="strong"
+        role="heading"
+        aria-level={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={FRAME_TEXT_SCALE}
+      >
         {name || t('call.title')}
       </Text>
       <View style={styles.line}>

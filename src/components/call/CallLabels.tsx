@@ -7,7 +7,8 @@ import { Icon, Text, useAnnouncement } from '../common';
 import { useDeviceSwitches } from '../../hooks/useDeviceSwitches';
 
 /** Why someone cannot be seen or heard. Screen readers are told each time it changes. */
-export function CallLabels({ name }: { name: string }) {
+export function CallLabels({ fullName }: { fullName: string }) {
+  const [name] = fullName.split(' ');
   const { t } = useTranslation();
   const styles = useStyles();
   const phase = useRoomState((room) => room.phase);
@@ -47,9 +48,10 @@ export function CallLabels({ name }: { name: string }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  labels: { alignItems: 'center', gap: space.xs },
+  labels: { flexShrink: 1, alignItems: 'center' },
   label: {
     maxWidth: '100%',
+    marginBottom: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

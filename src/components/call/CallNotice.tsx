@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CallTheme, FRAME_TEXT_SCALE, size, space } from '../../theme';
 import { Text, useAnnouncement } from '../common';
 import { initialsOf } from '../common/Initials';
@@ -15,13 +15,16 @@ interface Props extends PropsWithChildren {
 
 /** A whole dark screen about a call that rings or has ended. Its children are the ways forward. */
 export function CallNotice({ name, title, text, ringing = false, children }: Props) {
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForHalo = height / fontScale > 3 * size.halo;
   useAnnouncement(title);
+
   return (
     <CallTheme>
       <CallBackdrop>
         <ScrollView contentContainerStyle={styles.column}>
           <View style={styles.news}>
-            <Halo text={initialsOf(name)} breathing={ringing} />
+            {hasRoomForHalo && <Halo text={initialsOf(name)} breathing={ringing} />}
             <View role="alert" aria-live="assertive" style={styles.words}>
               <Text
                 variant="title"

@@ -53,6 +53,7 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: size.dialog,
     alignSelf: 'center',
     flexDirection: 'row',
+    marginTop: space.sm,
     paddingHorizontal: space.xxs,
     paddingVertical: space.sm,
     borderRadius: radius.header,

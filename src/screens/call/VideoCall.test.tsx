@@ -52,8 +52,8 @@ describe('a live call', () => {
   test("shows the other side's mute and camera-off as labels with their initials", async () => {
     const { play } = await renderLiveCall();
     await play({ remoteStream: null, other: { muted: true, cameraOff: true, soundOnly: false } });
-    expect(screen.getByText('Ingrid Holm is muted')).toBeVisible();
-    expect(screen.getByText("Ingrid Holm's camera is off")).toBeVisible();
+    expect(screen.getByText('Ingrid is muted')).toBeVisible();
+    expect(screen.getByText("Ingrid's camera is off")).toBeVisible();
     expect(screen.getByText('IH', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 

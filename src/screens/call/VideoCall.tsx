@@ -25,13 +25,15 @@ export function VideoCall({ visit }: { visit: VisitSummary }) {
   const stream = useRoomState((room) => room.remoteStream);
   const phase = useRoomState((room) => room.phase);
 
+  const sideways = width > height;
+  const low = height / fontScale < size.lowScreen;
   // Filling a wide screen with an upright picture would cut off the face.
-  const fit = width > height ? 'contain' : 'cover';
+  const fit = sideways ? 'contain' : 'cover';
   const picture = stream && (
     <VideoView stream={stream} whose="other" label={t('call.video.other', { name })} fit={fit} />
   );
-  // On a low screen the initials give way to the news of a drop.
-  const crowded = (phase === 'reconnecting' || phase === 'lost') && height / fontScale < size.lowScreen;
+  // On a low screen the initials and the self-view give way to the news of a drop.
+  const crowded = low && (phase === 'reconnecting' || phase === 'lost');
   const portrait = !stream && !crowded;
 
   return (
@@ -40,14 +42,16 @@ export function VideoCall({ visit }: { visit: VisitSummary }) {
         <ScrollView role="main" alwaysBounceVertical={false} contentContainerStyle={styles.overlay}>
           <View style={styles.top}>
             <CallFacts name={name} answeredAt={visit.answeredAt} />
-            <View style={cx(styles, 'corner', { sideways: width > height })}>
-              <SelfView />
-              {role === 'specialist' && !crowded && <ReasonButton visit={visit} />}
-            </View>
+            {!crowded && (
+              <View style={cx(styles, 'corner', { sideways })}>
+                <SelfView />
+                {role === 'specialist' && <ReasonButton visit={visit} />}
+              </View>
+            )}
           </View>
-          <View style={cx(styles, 'middle', { portrait })}>
+          <View style={cx(styles, 'middle', { portrait, abreast: portrait && sideways && low })}>
             {portrait && <Halo text={initialsOf(name)} breathing={phase !== 'live' && phase !== 'lost'} />}
-            <CallLabels name={name} />
+            <CallLabels fullName={name} />
           </View>
         </ScrollView>
         <ScrollView alwaysBounceVertical={false} style={styles.trouble}>
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row-reverse', alignItems: 'flex-start' },
   middle: { flexGrow: 1, justifyContent: 'flex-end', gap: space.md },
   portrait: { justifyContent: 'center' },
+  abreast: { flexDirection: 'row', alignItems: 'center' },
   trouble: {
     flexGrow: 0,
     flexShrink: 0,

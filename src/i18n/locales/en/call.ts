@@ -123,7 +123,7 @@ export const call = {
     reconnecting: 'Reconnecting',
     reconnectingText: 'Stay here. The call goes on as soon as the connection is back.',
     lost: 'The connection was lost',
-    lostText: 'The visit is still open. Check your internet connection, then reconnect.',
+    lostText: 'Check your internet. The visit is still open.',
     reconnect: 'Reconnect',
   },
   soundOnly: {

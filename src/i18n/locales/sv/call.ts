@@ -121,7 +121,7 @@ export const call: typeof english = {
     reconnecting: 'Återansluter',
     reconnectingText: 'Stanna kvar. Samtalet fortsätter så snart anslutningen är tillbaka.',
     lost: 'Anslutningen bröts',
-    lostText: 'Besöket pågår fortfarande. Kontrollera din internetanslutning och anslut igen.',
+    lostText: 'Kontrollera ditt internet. Besöket pågår fortfarande.',
     reconnect: 'Anslut igen',
   },
   soundOnly: {

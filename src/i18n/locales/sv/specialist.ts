@@ -31,7 +31,7 @@ export const specialist: typeof english = {
     noteHint: 'Patienten kan läsa anteckningen. Utkastet ligger kvar på enheten om du inte loggar ut.',
     followUp: 'Återbesök behövs',
     followUpHint: 'En koordinator får i uppgift att boka det.',
-    confirm: 'Spara och avsluta besöket',
+    confirm: 'Spara och avsluta',
     done: 'Besöket är avslutat.',
     alreadyOver: 'Besöket har avbokats och kan därför inte avslutas.',
     notUnderWay: 'Bara ett besök där samtalet har besvarats kan avslutas.',

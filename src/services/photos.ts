@@ -1,6 +1,7 @@
 import { PHOTO_LONGEST_SIDE_PX } from '@hemstund/contract';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { discardCopy } from './discardCopy';
 
 const JPEG_QUALITY = 0.8;
 
@@ -21,6 +22,7 @@ export async function choosePhotos(room: number): Promise<ChosenPhotos> {
   const converted = [];
   // One at a time: a decoded photo can take hundreds of megabytes.
   for (const asset of chosen.slice(0, room)) converted.push(await toJpeg(asset).catch(() => undefined));
+  for (const { uri } of chosen) discardCopy(uri);
   const photos = converted.filter((photo) => photo !== undefined);
 
   if (photos.length < converted.length) return { photos, leftOut: 'unreadable' };
@@ -37,5 +39,6 @@ async function toJpeg({ uri, width, height }: ImagePickerAsset) {
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
   editor.release();
   image.release();
+  discardCopy(saved.uri);
   return saved.base64;
 }

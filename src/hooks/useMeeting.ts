@@ -10,7 +10,7 @@ import { useMediaRoom, useOpenRoom, useRoomState } from './useMediaRoom';
 import { useVisitMutation } from './useVisit';
 
 /** Events tell of most comings and goings, but not of someone whose server went down. */
-export const PRESENCE_POLL_MS = 15 * SECOND_MS;
+const PRESENCE_POLL_MS = 15 * SECOND_MS;
 
 export const usePresence = (id: string) =>
   useApiQuery('GET /visits/:id/presence', { params: { id } }, { refetchInterval: PRESENCE_POLL_MS });

@@ -1,5 +1,6 @@
 import { REASON } from '../support/clinic';
-import { keptOre, specialistOnDuty, waitingPatient } from '../support/dropIn';
+import { specialistOnDuty, waitingPatient } from '../support/dropIn';
+import { keptOre } from '../support/visits';
 import { shown } from './support/booking';
 import { button, meetingPath } from './support/call';
 import { expect, expectAccessible, test } from './support/fixtures';

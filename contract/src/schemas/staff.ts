@@ -8,7 +8,7 @@ import type { RouteTable } from './route';
 import { problem } from './typed';
 import { visitSummary } from './visits';
 
-const dayVisit = visitSummary.extend({ reason: z.string(), patientPresent: z.boolean() });
+const dayVisit = visitSummary.extend({ reason: z.string() });
 export type DayVisit = z.input<typeof dayVisit>;
 
 const ownSlot = z.object({ id, start: instant, status: z.enum(SLOT_STATUSES) });

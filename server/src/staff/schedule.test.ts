@@ -2,7 +2,6 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, PAGE_SIZE } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { REASON } from '../../../test/support/clinic';
 import { test } from '../../../test/support/clinicTest';
-import { roomDevice } from '../../../test/support/meeting';
 import { healthDataReads } from '../db/schema/people';
 
 const idsOf = (visits) => visits.map(({ id }) => id);
@@ -42,21 +41,10 @@ test('My day has my own visits with their reasons, and the read is logged', asyn
   expect(idsOf(items)).toEqual([mine.id, colleagues.id]);
   expect(JSON.stringify(items)).not.toContain(REASON);
 
-  expect(await myDay('2027-02-01')).toEqual([{ ...mine, reason: REASON, patientPresent: false }]);
+  expect(await myDay('2027-02-01')).toEqual([{ ...mine, reason: REASON }]);
   expect(await clinic.db.select().from(healthDataReads)).toMatchObject([
     { readerId: specialist.id, patientId: patient.id, kind: 'visit', subjectId: mine.id },
   ]);
-});
-
-test('My day tells whether the patient is there right now', async ({ clinic }) => {
-  const { patient, book, myDay } = await staffedClinic(clinic);
-  const visit = await book(clinic.clock.in(5 * MINUTE_MS));
-  await book(clinic.clock.in(HOUR_MS));
-  await patient.call('POST /visits/:id/ready', { params: visit });
-
-  await (await roomDevice(patient, visit.id)).enter();
-
-  expect(await myDay('2027-02-01')).toMatchObject([{ patientPresent: true }, { patientPresent: false }]);
 });
 
 test('a day runs from midnight to midnight in Stockholm, also when the clocks change', async ({ clinic }) => {

@@ -6,7 +6,6 @@ import {
   type Parsed,
 } from '@hemstund/contract';
 import { and, eq, lt, ne, not, or, sql, type SQL } from 'drizzle-orm';
-import { patientPresent } from '../calls/presence';
 import type { Context } from '../context';
 import { paging, toPage } from '../db/paging';
 import { isOneOf } from '../db/schema/columns';
@@ -30,7 +29,7 @@ export async function listMyDay(context: Context, specialist: UserRow, day: Clin
   const { reason, patientId, specialistId, scheduledAt } = visits;
   const isShown = or(isOnDay(scheduledAt, day), isCarriedOverTo(day, now));
   const dayVisits = await context.db
-    .select({ ...visitSummaryFields, reason, patientId, specialistId, patientPresent: patientPresent(now) })
+    .select({ ...visitSummaryFields, reason, patientId, specialistId })
     .from(visits)
     .where(and(eq(specialistId, specialist.id), wasBooked, isShown))
     .orderBy(scheduledAt, visits.createdAt);

@@ -39,7 +39,7 @@ export function DayVisitCard({ visit, now, busy }: Props) {
         subtitle={[t(`visits.kind.${visit.kind}`), otherDay, formatLocalTime(start)]
           .filter(Boolean)
           .join(' · ')}
-        trailing={<PresenceBadge visit={visit} present={visit.patientPresent} now={now} />}
+        trailing={<PresenceBadge visit={visit} now={now} />}
       />
       <Text variant="secondary" numberOfLines={REASON_LINES}>
         {visit.reason || t('specialist.noReason')}

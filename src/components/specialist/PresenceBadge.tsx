@@ -1,25 +1,29 @@
 import { canJoin, type VisitSummary } from '@hemstund/contract';
 import { useTranslation } from 'react-i18next';
+import { usePresence } from '../../hooks/useMeeting';
 import { Badge } from '../common';
 import { VisitStatusBadge } from '../visits/VisitStatusBadge';
 
-interface Props {
-  visit: VisitSummary;
-  present: boolean | undefined;
-  now: Date;
+/** Whether the patient is there right now, while a call is due. At other times, how the visit stands. */
+export function PresenceBadge({ visit, now }: { visit: VisitSummary; now: Date }) {
+  const { t } = useTranslation();
+  if (visit.status === 'ready') return <ReadyBadge visit={visit} />;
+  const awaited = visit.status === 'scheduled' && canJoin(visit, now);
+  return awaited ? (
+    <Badge tone="neutral" label={t('specialist.presence.notReady')} />
+  ) : (
+    <VisitStatusBadge visit={visit} />
+  );
 }
 
-/** Whether the patient is there right now, while a call is due. At other times, how the visit stands. */
-export function PresenceBadge({ visit, present, now }: Props) {
+function ReadyBadge({ visit }: { visit: VisitSummary }) {
   const { t } = useTranslation();
-  if (present === undefined || visit.status === 'in_call' || !canJoin(visit, now))
-    return <VisitStatusBadge visit={visit} />;
-  if (present) return <Badge tone="good" icon="user-check" label={t('specialist.presence.present')} />;
-  if (visit.status === 'scheduled') return <Badge tone="neutral" label={t('specialist.presence.notReady')} />;
-  return (
-    <Badge
-      tone="warning"
-      label={t(visit.missedCallAt ? 'specialist.presence.missed' : 'specialist.presence.away')}
-    />
+  const { data, isSuccess } = usePresence(visit.id);
+  if (!isSuccess) return <VisitStatusBadge visit={visit} />;
+  const absence = visit.missedCallAt ? 'missed' : 'away';
+  return data.patientPresent ? (
+    <Badge tone="good" icon="user-check" label={t('specialist.presence.present')} />
+  ) : (
+    <Badge tone="warning" label={t(`specialist.presence.${absence}`)} />
   );
 }

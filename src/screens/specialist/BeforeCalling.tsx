@@ -55,10 +55,7 @@ export function BeforeCalling({ visit }: { visit: VisitSummary }) {
       footer={footer}
     >
       <DeviceProblem />
-      <PatientCard
-        visit={visit}
-        badge={<PresenceBadge visit={visit} present={presence?.patientPresent} now={now} />}
-      />
+      <PatientCard visit={visit} badge={<PresenceBadge visit={visit} now={now} />} />
       <DeviceCheck />
     </Screen>
   );

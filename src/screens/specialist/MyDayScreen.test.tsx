@@ -10,7 +10,6 @@ const dayVisit = (name, changes = {}) =>
     patient: { id: name, name },
     scheduledAt: inMinutes(5),
     reason: 'An itchy rash.',
-    patientPresent: false,
     ...changes,
   });
 
@@ -41,8 +40,10 @@ test.each([
   [{ status: 'ready', patientPresent: true }, 'Here now'],
   [{ status: 'ready' }, 'Ready, but away'],
   [{ status: 'ready', missedCallAt: inMinutes(-1) }, "Didn't answer"],
-])('a visit with %j reads "%s"', async (changes, badge) => {
-  await renderDay([dayVisit('Alva', changes)]);
+])('a visit with %j reads "%s"', async ({ patientPresent = false, ...changes }, badge) => {
+  await renderDay([dayVisit('Alva', changes)], {
+    'GET /visits/:id/presence': { patientPresent, specialistBusy: false },
+  });
   await screen.findByText(badge);
   expect(screen.getByText('An itchy rash.')).toBeVisible();
   expect(screen.queryByText('Call patient') !== null).toBe(changes.status === 'ready');

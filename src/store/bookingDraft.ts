@@ -11,7 +11,7 @@ interface Choices {
   slot?: FreeSlot;
 }
 
-export interface TypedRequest {
+interface TypedRequest {
   reason: string;
   payer: 'card' | 'agreement';
   agreementCode?: string | null;

@@ -26,16 +26,9 @@ interface Props {
 export function SpecialistPicker({ specialty, onChoose }: Props) {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
-  const empty = (
-    <EmptyState
-      icon="users"
-      title={t('booking.noSpecialists.title')}
-      text={t('booking.noSpecialists.text')}
-    />
-  );
 
   return (
-    <QueryView query={useSpecialists(specialty)} empty={empty}>
+    <QueryView query={useSpecialists(specialty)} empty={<NoSpecialists />}>
       {(specialists) =>
         specialists.map(({ firstFree, ...specialist }) => {
           const when = firstFree ? formatDayAndTime(firstFree.start, now) : t('booking.noFreeTimes');
@@ -48,5 +41,16 @@ export function SpecialistPicker({ specialty, onChoose }: Props) {
         })
       }
     </QueryView>
+  );
+}
+
+export function NoSpecialists() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="users"
+      title={t('booking.noSpecialists.title')}
+      text={t('booking.noSpecialists.text')}
+    />
   );
 }

@@ -5,7 +5,8 @@ import { useSpecialties } from '../../hooks/booking';
 import { useNow } from '../../hooks/useNow';
 import { radius, size, space, themedStyles } from '../../theme';
 import { formatDayAndTime, specialtyName } from '../../utils/format';
-import { Card, CardRow, EmptyState, Icon, IconTile, QueryView, Text, Touchable } from '../common';
+import { Card, CardRow, Icon, IconTile, QueryView, Text, Touchable } from '../common';
+import { NoSpecialists } from './SpecialistPicker';
 import { SPECIALTY_ICONS } from './specialtyIcons';
 
 interface Props {
@@ -14,16 +15,8 @@ interface Props {
 }
 
 export function SpecialtyPicker(props: Props) {
-  const { t } = useTranslation();
-  const empty = (
-    <EmptyState
-      icon="users"
-      title={t('booking.noSpecialists.title')}
-      text={t('booking.noSpecialists.text')}
-    />
-  );
   return (
-    <QueryView query={useSpecialties()} empty={empty}>
+    <QueryView query={useSpecialties()} empty={<NoSpecialists />}>
       {(specialties) =>
         specialties.map((entry) => <SpecialtyCard key={entry.specialty} {...entry} {...props} />)
       }

@@ -2,8 +2,9 @@ import type { ClinicDay } from '@hemstund/contract';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
-import { cx, radius, size, space, themedStyles } from '../../theme';
+import { cx, size, space, themedStyles } from '../../theme';
 import { formatDayParts, formatLongDay } from '../../utils/format';
+import { choiceStyles } from './choiceStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,7 +37,7 @@ export function DayStrip({ days, value, onChange, children }: Props) {
               aria-label={formatLongDay(day)}
               onPress={() => onChange(day)}
               onLayout={chosen ? bringIntoView : undefined}
-              style={cx(styles, 'tile', { chosen })}
+              style={cx(styles, ['tile', 'day'], { chosen })}
             >
               <Text variant="secondary" style={chosen && styles.chosenText}>
                 {weekday}
@@ -57,17 +58,6 @@ const useStyles = themedStyles((colors) => ({
   // The strip runs to the screen's edges, where a cut tile shows that there are more.
   bleed: { marginHorizontal: -space.lg },
   strip: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  tile: {
-    minWidth: size.dayTileWidth,
-    minHeight: size.dayTileHeight,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.tile,
-    borderWidth: size.rule,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
-  },
-  chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
-  chosenText: { color: colors.onPrimary },
+  day: { minWidth: size.dayTileWidth, minHeight: size.dayTileHeight, paddingHorizontal: space.sm },
+  ...choiceStyles(colors),
 }));

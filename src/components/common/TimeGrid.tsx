@@ -1,8 +1,9 @@
 import { selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { cx, radius, size, space, themedStyles } from '../../theme';
+import { cx, size, space, themedStyles } from '../../theme';
 import { formatClinicTime, formatLocalTime } from '../../utils/format';
+import { choiceStyles } from './choiceStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,7 +36,7 @@ export function TimeGrid<Slot extends { id: string; start: string }>({
               aria-pressed={chosen}
               accessibilityState={{ selected: chosen }}
               onPress={() => choose(slot)}
-              style={cx(styles, 'time', { chosen })}
+              style={cx(styles, ['tile', 'time'], { chosen })}
             >
               <Text variant="strong" style={chosen && styles.chosenText}>
                 {formatClinicTime(slot.start)}
@@ -56,16 +57,6 @@ export function TimeGrid<Slot extends { id: string; start: string }>({
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { minWidth: '33.3%', padding: space.xs },
-  time: {
-    minHeight: size.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.xs,
-    borderRadius: radius.tile,
-    borderWidth: size.rule,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
-  },
-  chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
-  chosenText: { color: colors.onPrimary },
+  time: { minHeight: size.touch, padding: space.xs },
+  ...choiceStyles(colors),
 }));

@@ -1,6 +1,6 @@
 // Sign-in loads all of this. Parts that bring a large library (FormField, TextField, PagedList) are
 // imported from their own files instead.
-export { Badge, CountBadge } from './Badge';
+export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
 export { Card, CardRow } from './Card';
 export { CheckboxRow } from './CheckboxRow';

@@ -6,7 +6,7 @@ import { useCallback } from 'react';
 import type { StackRoutes } from '../../navigation/routes';
 import { clearBookingDraft } from '../../store/bookingDraft';
 
-type Navigation = Pick<NativeStackNavigationProp<StackRoutes>, 'navigate' | 'popToTop'>;
+type Navigation = Pick<NativeStackNavigationProp<StackRoutes>, 'navigate' | 'popTo'>;
 
 export const bookingStep = (current: number) => ({ current, total: 4 });
 
@@ -15,7 +15,7 @@ export function moveOn(navigation: Navigation, { id: visitId, status, kind }: Vi
   if (status === 'pending_payment') return navigation.navigate('Payment', { visitId, openPage: true });
 
   void notificationAsync(NotificationFeedbackType.Success);
-  navigation.popToTop();
+  navigation.popTo('Tabs');
   navigation.navigate(kind === 'drop_in' ? 'Meeting' : 'Confirmation', { visitId });
   clearBookingDraft();
 }

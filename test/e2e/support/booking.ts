@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { slots, visits } from '../../../server/src/db/schema/visits';
 import { REASON } from '../../support/clinic';
+import { keptOre } from '../../support/visits';
 import { button } from './call';
 import { openAs } from './signIn';
 
@@ -27,8 +28,8 @@ export async function reachLastStep(page: Page, clinic) {
 }
 
 /** How every visit and slot of the clinic stands, and what the gateway has kept in all. */
-export async function standing({ db, standIns }) {
-  const statuses = async (table) => (await db.select().from(table)).map((row) => row.status).sort();
-  const keptOre = standIns.gateway.books().reduce((sum, payment) => sum + payment.keptOre, 0);
-  return { visits: await statuses(visits), slots: await statuses(slots), keptSek: keptOre / 100 };
+export async function standing(clinic) {
+  const statuses = async (table) => (await clinic.db.select().from(table)).map((row) => row.status).sort();
+  const keptSek = keptOre(clinic).reduce((sum, ore) => sum + ore, 0) / 100;
+  return { visits: await statuses(visits), slots: await statuses(slots), keptSek };
 }

@@ -2,7 +2,6 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  continue: 'Continue',
   done: 'Done',
   save: 'Save',
   retry: 'Try again',

@@ -4,7 +4,6 @@ export const common: typeof english = {
   back: 'Tillbaka',
   cancel: 'Avbryt',
   close: 'Stäng',
-  continue: 'Fortsätt',
   done: 'Klar',
   save: 'Spara',
   retry: 'Försök igen',

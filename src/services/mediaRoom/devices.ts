@@ -2,7 +2,8 @@ import { type Capture, capture } from './capture';
 import type { Choices, DeviceKind, DeviceResult } from './types';
 import { type MediaStreamTrack, releaseStream } from './webrtc';
 
-const PICTURE = { width: 960, height: 540, frameRate: 24 };
+/** The largest picture that WebRTC sends at once. A larger one starts later, and shrunk to less than this. */
+const PICTURE = { width: 640, height: 480 };
 const KINDS = ['microphone', 'camera'] as const;
 
 /** The open camera and microphone of one stay in a room. Nothing else opens or releases them. */

@@ -16,7 +16,9 @@ const services: Services = {
 // In a browser, e-ID and the payment page return to a pop-up, which only has to tell the window that opened it.
 const isReturningPopUp = maybeCompleteAuthSession().type === 'success';
 
-if (!isReturningPopUp) {
+if (isReturningPopUp) {
+  window.close();
+} else {
   void preventAutoHideAsync();
   startCrashReports(config.sentryDsn);
   registerRootComponent(() => createElement(App, { services }));

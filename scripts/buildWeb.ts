@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico)$/;
+const APP_FONT = /(Poppins_\w+|Feather)\.\w+\.ttf$/;
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
 const [folder = 'dist/web'] = process.argv.slice(2);
@@ -24,7 +25,17 @@ async function compress(path: string): Promise<void> {
   }
 }
 
+// The app asks for its fonts only once its code has run. Named in the page, they arrive meanwhile.
+async function prefetchFonts(files: string[]): Promise<void> {
+  const page = join(folder, 'index.html');
+  const links = files
+    .filter((file) => APP_FONT.test(file))
+    .map((file) => `<link rel="prefetch" href="/${file}">`);
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${links.join('')}</head>`));
+}
+
 const files = await readdir(folder, { recursive: true });
+await prefetchFonts(files);
 await Promise.all(
   files.filter((file) => COMPRESSIBLE.test(file)).map((file) => compress(join(folder, file))),
 );

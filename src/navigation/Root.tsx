@@ -2,13 +2,13 @@ import type { User } from '@hemstund/contract';
 import { useEffect } from 'react';
 import { QueryView } from '../components/common';
 import { useLoaded } from '../hooks/useLoaded';
-import { useServices } from '../hooks/useServices';
+import { useServices, type Services } from '../hooks/useServices';
 import { useSession } from '../store/session';
 import { useSignIn } from '../store/signIn';
 import { SignedOut } from './SignedOut';
 
 // Whatever is behind Sign-in loads apart from it, which keeps the first screen quick.
-const loadSignedIn = () => import('./SignedIn');
+const loadSignedIn = (services: Services) => Promise.all([import('./SignedIn'), services.loadMediaRoom()]);
 
 export function Root() {
   const services = useServices();
@@ -17,7 +17,8 @@ export function Root() {
   const waitingForEid = useSignIn(({ attempt }) => Boolean(attempt?.order));
 
   useEffect(() => {
-    if (waitingForEid) void Promise.allSettled([loadSignedIn(), services.loadMediaRoom()]);
+    // A head start only: if it fails, it is tried again after signing in.
+    if (waitingForEid) loadSignedIn(services).catch(() => undefined);
   }, [waitingForEid, services]);
 
   return token && user ? <SessionRoot key={token} token={token} user={user} /> : <SignedOut />;
@@ -25,7 +26,10 @@ export function Root() {
 
 function SessionRoot({ token, user }: { token: string; user: User }) {
   const services = useServices();
-  const loaded = useLoaded(token, async () => (await loadSignedIn()).prepare(token, user, services));
+  const loaded = useLoaded(token, async () => {
+    const [{ prepare }, room] = await loadSignedIn(services);
+    return { ...(await prepare(token, user)), room };
+  });
   return (
     <QueryView query={loaded}>{({ SignedIn, ...parts }) => <SignedIn user={user} {...parts} />}</QueryView>
   );

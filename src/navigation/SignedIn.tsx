@@ -3,7 +3,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { IncomingCall } from '../components/call/IncomingCall';
 import { MediaRoomContext } from '../hooks/useMediaRoom';
-import type { Services } from '../hooks/useServices';
 import { UserContext } from '../hooks/useUser';
 import { openAccount, type Account } from '../services/account';
 import type { MediaRoom } from '../services/mediaRoom/types';
@@ -12,9 +11,8 @@ import { signedInLinking } from './linking';
 import { Navigation } from './Navigation';
 import { RoleStack } from './RoleStack';
 
-export async function prepare(token: string, user: User, services: Services) {
-  const [account, room] = await Promise.all([openAccount(token, user), services.loadMediaRoom()]);
-  return { SignedIn, account, room };
+export async function prepare(token: string, user: User) {
+  return { SignedIn, account: await openAccount(token, user) };
 }
 
 const showingVisit = (visitId: string) => ({

@@ -1,4 +1,5 @@
 import type { User } from '@hemstund/contract';
+import { hideSnackbar } from '../store/snackbar';
 import { stopAll } from '../utils/stopAll';
 import { lockIfIdle, watchActivity } from './activity';
 import { startOutbox } from './outbox/sender';
@@ -14,7 +15,7 @@ export async function openAccount(token: string, { id, role }: User) {
   await Promise.all([lockIfIdle(), hasVisitCopy && restoreVisitCopy(client, id)]);
 
   function run(): () => void {
-    const stops = [keepFresh(client), socket.open(token), watchActivity()];
+    const stops = [keepFresh(client), socket.open(token), watchActivity(), hideSnackbar];
     if (hasVisitCopy) stops.push(keepVisitCopy(client, id));
     if (role !== 'specialist') stops.push(startOutbox(client, id));
     return stopAll(...stops);

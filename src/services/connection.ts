@@ -18,11 +18,8 @@ export async function checkConnection(): Promise<void> {
 
 /** Checks whenever there is reason to doubt, and keeps checking for as long as the server is away. */
 export function watchConnection(): () => void {
-  // NetInfo would otherwise probe an address of Google's.
-  NetInfo.configure({
-    reachabilityUrl: `${config.apiUrl}/health`,
-    reachabilityTest: async (response) => response.ok,
-  });
+  // NetInfo would otherwise probe an address of Google's. The checks here make its probe needless.
+  NetInfo.configure({ reachabilityUrl: `${config.apiUrl}/health`, reachabilityShouldRun: () => false });
 
   return stopAll(
     recheckWhileOffline(),

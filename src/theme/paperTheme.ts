@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import type { Palette, Scheme } from './palettes';
 import { fontFamily } from './type';
 
@@ -9,16 +9,17 @@ const fonts = configureFonts({
   config: { fontFamily: fontFamily.regular, fontWeight: '400', letterSpacing: 0 },
 });
 
+// Paper's Babel plugin does not know MD3DarkTheme, so importing it would bundle the whole library.
 export function toPaperTheme(scheme: Scheme, paletteFor: (scheme: Scheme) => Palette): PaperTheme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = paletteFor(scheme);
   const { card, tones } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     palette,
     fonts,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       primaryContainer: tones.primary.tint,
@@ -31,13 +32,15 @@ export function toPaperTheme(scheme: Scheme, paletteFor: (scheme: Scheme) => Pal
       onSurface: palette.text,
       surfaceVariant: tones.neutral.tint,
       onSurfaceVariant: palette.textSecondary,
+      surfaceDisabled: tones.neutral.tint,
+      onSurfaceDisabled: palette.textSecondary,
       inverseSurface: palette.text,
       inverseOnSurface: palette.page,
       outline: palette.outline,
       outlineVariant: palette.rule,
       error: tones.error.ink,
       backdrop: palette.scrim,
-      elevation: { ...base.colors.elevation, level1: card, level2: card, level3: card },
+      elevation: { ...DefaultTheme.colors.elevation, level1: card, level2: card, level3: card },
     },
   };
 }

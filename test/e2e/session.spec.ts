@@ -3,6 +3,7 @@ import { TEST_LOGINS } from '../../dev/testLogins';
 import { sessions } from '../../server/src/db/schema/people';
 import { startSession } from '../../server/src/sessions/sessions';
 import { REASON } from '../support/clinic';
+import { specialistOnDuty } from '../support/dropIn';
 import { controlApi } from './support/apiNetwork';
 import { shown } from './support/booking';
 import { button } from './support/call';
@@ -34,6 +35,22 @@ test('the server ends an idle session, and Back does not reopen it', async ({ cl
   await expect(page.getByText('signed out after 30 minutes of inactivity')).toBeVisible();
   await page.goBack();
   await expect(button(page, 'Sign in with e-ID')).toBeVisible();
+});
+
+test('drop-in duty keeps an untouched session alive past 30 minutes', async ({ clinic, page }) => {
+  const specialist = await specialistOnDuty(clinic);
+  const token = await startSession(clinic.db, specialist.id, clinic.clock.now());
+  await page.clock.install();
+  await openAs(page, { token }, '/', clinic.clock.in(30 * MINUTE_MS).getTime());
+  await expect(button(page, 'Take next')).toBeVisible();
+
+  for (const minutes of [20, 20]) {
+    const reported = page.waitForResponse('**/auth/activity');
+    await clinic.pass(minutes * MINUTE_MS);
+    await page.clock.fastForward(minutes * MINUTE_MS);
+    expect((await reported).status()).toBe(204);
+  }
+  await expect(heading(page, 'My day')).toBeVisible();
 });
 
 test('the app locks itself offline, and the next person sees nothing of the last', async ({

@@ -68,7 +68,10 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN },
 };
 
-export default config;
+// A function, because Expo loads this file before it has read .env.
+export default (): ExpoConfig => ({
+  ...config,
+  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN },
+});

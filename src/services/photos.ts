@@ -1,9 +1,12 @@
 import { PHOTO_LONGEST_SIDE_PX } from '@hemstund/contract';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { discardCopy } from './discardCopy';
 
 const JPEG_QUALITY = 0.8;
+
+// The library's web typings describe this object as its class.
+const manipulator = ImageManipulator as unknown as { manipulate(uri: string): ImageManipulatorContext };
 
 interface ChosenPhotos {
   /** JPEG, in base64. */
@@ -31,7 +34,7 @@ export async function choosePhotos(room: number): Promise<ChosenPhotos> {
 }
 
 async function toJpeg({ uri, width, height }: ImagePickerAsset) {
-  const editor = ImageManipulator.manipulate(uri);
+  const editor = manipulator.manipulate(uri);
   if (Math.max(width, height) > PHOTO_LONGEST_SIDE_PX) {
     editor.resize(width > height ? { width: PHOTO_LONGEST_SIDE_PX } : { height: PHOTO_LONGEST_SIDE_PX });
   }

@@ -30,7 +30,8 @@ export function createClient(url: string, token?: string) {
     async call<Key extends RouteKey>(key: Key, input?: Input): Promise<Wire<Key, 'reply'>> {
       const response = await send(key, input);
       if (!response.ok) throw new Error(`${key} answered ${response.status}: ${await response.text()}`);
-      return response.status === 204 ? undefined : response.json();
+      if (response.status === 204) return;
+      return response.headers.get('content-type').includes('json') ? response.json() : response.arrayBuffer();
     },
     /** The error code of a request that must be refused. */
     async refusal(key: RouteKey, input?: Input) {

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { ErrorState, LoadingState, QueryView } from './States';
+import { useHasNoSize } from './useHasNoSize';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -17,9 +17,7 @@ const Gap = () => <View style={styles.gap} />;
 
 /** A list that fetches its next page near the end. It is the body of a `<Screen scroll={false}>`. */
 export function PagedList<Item extends { id: string }>({ query, renderItem, empty, header }: Props<Item>) {
-  const focused = useIsFocused();
-  // A covered screen has no size in a browser. FlashList would learn that rows have none, and stop drawing them.
-  if (!focused && Platform.OS === 'web') return null;
+  if (useHasNoSize()) return null;
 
   const fetchMore = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../components/common';
+import { useHasNoSize } from '../../components/common/useHasNoSize';
 import { Composer } from '../../components/messages/Composer';
 import { MessageList } from '../../components/messages/MessageList';
 import { useThread } from '../../hooks/useThreads';
@@ -16,7 +17,7 @@ export function ThreadScreen({ navigation, route }: StackProps<'Thread'>) {
   function leaveIfNothingRemains() {
     if (destination.isNew && messages.length === 1) navigation.goBack();
   }
-  const list = <MessageList {...thread} onDiscarded={leaveIfNothingRemains} />;
+  const list = useHasNoSize() ? null : <MessageList {...thread} onDiscarded={leaveIfNothingRemains} />;
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { SECOND_MS, SIGN_IN_TIMEOUT_MS } from '@hemstund/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button, Card, EmptyState, Screen, Text, useAnnouncement } from '../../components/common';
+import { Card, EmptyState, Screen, Text, useAnnouncement } from '../../components/common';
 import { SignInActions } from '../../components/signIn/SignInActions';
 import { SignInQr } from '../../components/signIn/SignInQr';
 import { useNow } from '../../hooks/useNow';

@@ -42,7 +42,7 @@ export const about = {
     },
     shared: {
       title: 'What others learn',
-      text: 'The payment provider handles your card, and we never see its number. An insurer or employer who pays learns that you had a visit, but not why or with whom. E-mails and crash reports say nothing about your health.',
+      text: 'The payment provider handles your card, and we never see its number. An insurer or employer who pays learns who you are and when you had a visit, but not why or with whom. E-mails and crash reports say nothing about your health.',
     },
     device: {
       title: 'On this device',

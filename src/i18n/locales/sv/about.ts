@@ -44,7 +44,7 @@ export const about: typeof english = {
     },
     shared: {
       title: 'Det här får andra veta',
-      text: 'Betaltjänsten hanterar ditt kort och vi ser aldrig kortnumret. Ett försäkringsbolag eller en arbetsgivare som betalar får veta att du har gjort ett besök, men inte varför eller hos vem. Mejl och kraschrapporter säger inget om din hälsa.',
+      text: 'Betaltjänsten hanterar ditt kort och vi ser aldrig kortnumret. Ett försäkringsbolag eller en arbetsgivare som betalar får veta vem du är och när du hade ett besök, men inte varför eller hos vem. Mejl och kraschrapporter säger inget om din hälsa.',
     },
     device: {
       title: 'På den här enheten',

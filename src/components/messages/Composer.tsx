@@ -7,6 +7,7 @@ import { Platform, TextInput, View } from 'react-native';
 import { useAttachments } from '../../hooks/useAttachments';
 import { keptDraft, useKeptDraft } from '../../hooks/useKeptDraft';
 import { useOutboxActions } from '../../hooks/useOutbox';
+import { noteTouch } from '../../services/activity';
 import type { Destination } from '../../services/outbox/outbox';
 import { radius, size, space, themedStyles, typeScale, useColors } from '../../theme';
 import { IconButton, Notice, Text } from '../common';
@@ -38,6 +39,7 @@ export function Composer({ thread }: { thread: Destination }) {
           multiline
           value={body.value}
           onChangeText={body.onChange}
+          onChange={noteTouch}
           aria-label={t('messages.message')}
           placeholder={t('messages.write')}
           placeholderTextColor={colors.textSecondary}

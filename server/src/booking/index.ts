@@ -7,9 +7,13 @@ import { requestVisit } from './requestVisit';
 
 export const bookingArea: Area = {
   routes(on, context) {
-    on('GET /specialties', () => listSpecialties(context));
-    on('GET /specialties/:specialty/specialists', ({ params }) => listSpecialists(context, params.specialty));
-    on('GET /specialists/:id/slots', ({ params, query }) => listWeek(context, params.id, query.from));
+    on('GET /specialties', ({ user }) => listSpecialties(context, user.id));
+    on('GET /specialties/:specialty/specialists', ({ user, params }) =>
+      listSpecialists(context, user.id, params.specialty),
+    );
+    on('GET /specialists/:id/slots', ({ user, params, query }) =>
+      listWeek(context, user.id, params.id, query.from),
+    );
     on('GET /slots/:id', ({ user, params }) => readOffer(context, user.id, params.id));
 
     on('POST /agreements/check', async ({ user, body }) => {

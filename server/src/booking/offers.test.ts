@@ -111,3 +111,12 @@ test('a deactivated specialist is neither offered nor bookable, and nor is an un
   await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingOf(slot));
   await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingOf({ id: randomUUID() }));
 });
+
+test('a held time stays on offer to its holder alone', async ({ clinic }) => {
+  const { patient, specialist, slot } = await scene(clinic);
+  await hold(patient, slot);
+
+  expect(idsOf((await weekOf(patient, specialist)).slots)).toEqual([slot.id]);
+  expect(await patient.call('GET /specialties')).toMatchObject([{ firstFree: { id: slot.id } }]);
+  expect((await weekOf(await clinic.patient(), specialist)).slots).toEqual([]);
+});

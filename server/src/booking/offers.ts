@@ -19,9 +19,13 @@ const NEAREST_OFFERED = 3;
 
 const now = sql.placeholder('now');
 
+/** A patient who steps back from paying still sees the time that they hold. */
+const isOwnHold = sql`${slots.id} in (select ${visits.slotId} from ${visits}
+  where ${visits.patientId} = ${sql.placeholder('userId')} and ${visits.status} = 'pending_payment') is true`;
+
 /** A slot can be booked until it starts, and a lapsed hold does not count. */
 const isOnOffer = sql<boolean>`(${slots.status} <> 'booked' and ${slots.start} > ${now}
-  and (${slots.heldUntil} is null or ${slots.heldUntil} <= ${now}))`;
+  and (${slots.heldUntil} is null or ${slots.heldUntil} <= ${now} or ${isOwnHold}))`;
 
 /** Naming the role lets PostgreSQL pass over the patients. */
 const isActiveUser = and(
@@ -59,8 +63,8 @@ const firstOfEachSpecialty = oncePer((db: Queries) => {
     .prepare('first_of_each_specialty');
 });
 
-export async function listSpecialties({ db, clock }: Context) {
-  const rows = await firstOfEachSpecialty(db).execute({ now: clock.now() });
+export async function listSpecialties({ db, clock }: Context, userId: string) {
+  const rows = await firstOfEachSpecialty(db).execute({ userId, now: clock.now() });
   return rows.map(({ specialist, slot }) => ({
     specialty: specialist.specialty,
     firstFree: slot && { ...slot, specialist },
@@ -79,8 +83,8 @@ const specialistsOfSpecialty = oncePer((db: Queries) => {
     .prepare('specialists_of_specialty');
 });
 
-export function listSpecialists({ db, clock }: Context, specialty: Specialty) {
-  return specialistsOfSpecialty(db).execute({ specialty, now: clock.now() });
+export function listSpecialists({ db, clock }: Context, userId: string, specialty: Specialty) {
+  return specialistsOfSpecialty(db).execute({ userId, specialty, now: clock.now() });
 }
 
 const weekOfSlots = oncePer((db: Queries) => {
@@ -102,9 +106,10 @@ const weekOfSlots = oncePer((db: Queries) => {
     .prepare('week_of_slots');
 });
 
-export async function listWeek({ db, clock }: Context, id: string, firstDay: ClinicDay) {
+export async function listWeek({ db, clock }: Context, userId: string, id: string, firstDay: ClinicDay) {
   const [week] = await weekOfSlots(db).execute({
     id,
+    userId,
     now: clock.now(),
     from: clinicInstant(firstDay),
     until: clinicInstant(addClinicDays(firstDay, DAYS_LISTED)),
@@ -155,5 +160,8 @@ export async function readOffer({ db, clock }: Context, userId: string, id: stri
   if (offer.bookable) return { ...offer, nearest: [] };
 
   const { specialty } = offer.specialist;
-  return { ...offer, nearest: await nearestOffers(db).execute({ specialty, wanted: offer.start, now }) };
+  return {
+    ...offer,
+    nearest: await nearestOffers(db).execute({ userId, specialty, wanted: offer.start, now }),
+  };
 }

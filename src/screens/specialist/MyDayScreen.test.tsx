@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { button, press, UNDER_WAY } from '../../../test/app/meeting';
 import { inMinutes, refusal, renderScreen, sampleVisit } from '../../../test/app/render';
+import { createScriptedRoom } from '../../../test/app/scriptedRoom';
 import { useCallIntents } from '../../store/callIntent';
 import { MyDayScreen } from './MyDayScreen';
 
@@ -26,8 +27,9 @@ const QUEUE = {
   ],
 };
 
-const renderDay = (visits, replies = {}) =>
+const renderDay = (visits, replies = {}, devices = {}) =>
   renderScreen(MyDayScreen, {
+    room: createScriptedRoom(devices),
     role: 'specialist',
     replies: { 'GET /my-day': visits, 'GET /drop-in/queue': [], ...replies },
   });
@@ -95,6 +97,15 @@ test('Take next says when a colleague was quicker, and otherwise leads into the 
   server.replies['POST /drop-in/take-next'] = sampleVisit({ id: 'next', status: 'in_call' });
   await press('Take next');
   await waitFor(() => expect(route()).toMatchObject({ name: 'Meeting', params: { visitId: 'next' } }));
+});
+
+test('Take next takes nobody while the microphone is denied', async () => {
+  const { server } = await renderDay([], QUEUE, { microphone: 'denied' });
+  await choose('Drop-in queue (1)');
+  await press('Take next');
+
+  await button('Check again');
+  expect(server.calls('POST /drop-in/take-next')).toEqual([]);
 });
 
 test('the device check runs without a visit, and releases the camera', async () => {

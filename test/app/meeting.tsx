@@ -9,7 +9,7 @@ export const RECORD = {
   note: null,
   followUpRequested: false,
 };
-export const UNDER_WAY = { status: 'in_call', calledAt: inMinutes(-3), answeredAt: inMinutes(-3) };
+export const UNDER_WAY = { status: 'in_call', readyAt: inMinutes(-3), answeredAt: inMinutes(-3) };
 
 export { button, press } from './controls';
 

@@ -37,7 +37,7 @@ export const sampleVisit = (changes = {}) => ({
   createdAt: inMinutes(-60),
   scheduledAt: inMinutes(3 * 24 * 60),
   holdExpiresAt: null,
-  calledAt: null,
+  readyAt: null,
   answeredAt: null,
   missedCallAt: null,
   ...changes,

@@ -14,7 +14,7 @@ const justAfter = (time) => new Date(Date.parse(time) + 1);
 const visitAt = (scheduledAt, more = {}) => ({
   status: 'scheduled',
   scheduledAt,
-  calledAt: null,
+  readyAt: null,
   missedCallAt: null,
   ...more,
 });
@@ -57,10 +57,11 @@ describe.each([
   });
 
   test('a ready patient who is not called within fifteen may cancel for free', () => {
-    const ready = visitAt(time, { status: 'ready' });
+    const ready = visitAt(time, { status: 'ready', readyAt: justBefore(fifteenLater) });
     expect(cancellationTerms(ready, justBefore(fifteenLater))).toBe('late');
     expect(cancellationTerms(ready, fifteenLater)).toBe('free');
-    expect(cancellationTerms({ ...ready, calledAt: tenLater }, fifteenLater)).toBe('late');
+    expect(cancellationTerms({ ...ready, missedCallAt: tenLater }, fifteenLater)).toBe('late');
+    expect(cancellationTerms({ ...ready, readyAt: fifteenLater }, fifteenLater)).toBe('late');
   });
 });
 

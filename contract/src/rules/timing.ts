@@ -19,8 +19,8 @@ export interface VisitTiming {
   status: VisitStatus;
   /** A drop-in visit has no start until a specialist takes it. */
   scheduledAt: Instant | null;
-  /** When the specialist first called. */
-  calledAt: Instant | null;
+  /** When the patient said "I'm ready", or last came back after a missed call. */
+  readyAt: Instant | null;
   /** When a call last went unanswered. Cleared when the patient comes back. */
   missedCallAt: Instant | null;
 }
@@ -50,9 +50,11 @@ function isPastGrace({ scheduledAt }: VisitTiming, now: Instant): boolean {
   return scheduledAt !== null && !isBefore(now, graceEndsAt(scheduledAt));
 }
 
-/** The patient is ready, and the specialist has not called in time. */
+/** The patient was ready in time and still waits. Someone who comes later has missed the visit, and earns no refund. */
 export function isKeptWaiting(visit: VisitTiming, now: Instant): boolean {
-  return visit.status === 'ready' && !visit.calledAt && isPastGrace(visit, now);
+  const { status, readyAt, missedCallAt } = visit;
+  if (status !== 'ready' || !readyAt || missedCallAt) return false;
+  return isPastGrace(visit, now) && !isPastGrace(visit, readyAt);
 }
 
 export function canMarkNoShow(visit: VisitTiming, now: Instant): boolean {

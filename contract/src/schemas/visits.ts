@@ -32,7 +32,7 @@ export const visitSummary = z.object({
   createdAt: instant,
   scheduledAt: instant.nullable(),
   holdExpiresAt: instant.nullable(),
-  calledAt: instant.nullable(),
+  readyAt: instant.nullable(),
   answeredAt: instant.nullable(),
   missedCallAt: instant.nullable(),
 });

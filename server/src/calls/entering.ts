@@ -7,6 +7,7 @@ import { assertAccess } from '../healthData';
 import { Refusal } from '../http/refusal';
 import type { Connection } from '../realtime/hub';
 import { publish } from '../realtime/publish';
+import { arrival } from '../visits/actions';
 import { lockVisit, peopleOf, updateVisit } from '../visits/moveVisit';
 import { announceRoom, seatsIn } from './announce';
 import { presenceEndsAt, seatedConnections } from './presence';
@@ -60,7 +61,7 @@ function isOpenTo(visit: VisitRow, userId: string): boolean {
 /** A patient who enters has come back from any missed call, and answers one that is ringing. */
 async function notePatientArrival(tx: Transaction, visit: VisitRow, now: Date): Promise<void> {
   const answer = visit.status === 'in_call' && { answeredAt: now, ringEndsAt: null };
-  await updateVisit(tx, visit, { missedCallAt: null, ...answer });
+  await updateVisit(tx, visit, { ...arrival(visit, now), ...answer });
 }
 
 /** Whoever returns to an empty room rings the other, until both are there. */

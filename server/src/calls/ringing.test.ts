@@ -19,7 +19,10 @@ test('a waiting patient is told of the call, and answers by entering again', asy
   await phone.enter({ resume: true });
   expect(phone.unread.filter(({ type }) => type === 'call.incoming')).toHaveLength(1);
   await clinic.pass(RING_MS);
-  expect(await read()).toMatchObject({ status: 'in_call', answeredAt: first.calledAt });
+  expect(await read()).toMatchObject({
+    status: 'in_call',
+    answeredAt: clinic.clock.in(-RING_MS).toISOString(),
+  });
 });
 
 test('a call that nobody answers returns the visit to ready, until the patient comes back', async ({
@@ -61,14 +64,14 @@ test('only the assigned specialist calls, only a ready patient, and one at a tim
   const nextById = { params: { id } };
 
   expect(await (await clinic.specialist()).refusal('POST /visits/:id/call', byId)).toBe('not_found');
-  expect(await read()).toMatchObject({ status: 'ready', calledAt: null });
+  expect(await read()).toMatchObject({ status: 'ready' });
   expect(await specialist.refusal('POST /visits/:id/call', nextById)).toBe('visit_changed');
 
   await clinic.pass(20 * MINUTE_MS);
   await next.call('POST /visits/:id/ready', nextById);
   await call();
   expect(await specialist.refusal('POST /visits/:id/call', nextById)).toBe('specialist_busy');
-  expect(await next.call('GET /visits/:id', nextById)).toMatchObject({ status: 'ready', calledAt: null });
+  expect(await next.call('GET /visits/:id', nextById)).toMatchObject({ status: 'ready' });
   expect(await next.call('GET /visits/:id/presence', nextById)).toMatchObject({ specialistBusy: true });
   expect(await next.refusal('GET /visits/:id/presence', byId)).toBe('not_found');
 });
@@ -124,3 +127,23 @@ test('a device that was cut off learns of the hang-up or the close that it misse
   expect(await again.next('call.ended')).toMatchObject({ cause: 'completed' });
   expect(await clinic.db.$count(roomSeats)).toBe(0);
 });
+
+test.for([
+  { backAfterMinutes: 19, outcome: 'cancelled' },
+  { backAfterMinutes: 20, outcome: 'late_cancelled' },
+])(
+  'back from a missed call and not called again, a patient is refunded only if back within 15 minutes of the start: $outcome',
+  async ({ backAfterMinutes, outcome }, { clinic }) => {
+    const { patient, byId, call } = await readyVisit(clinic);
+    await call();
+    await clinic.pass(backAfterMinutes * MINUTE_MS);
+    await patient.call('POST /visits/:id/ready', byId);
+    await clinic.pass(30 * MINUTE_MS);
+
+    const cancelled = await patient.call('POST /visits/:id/cancel', {
+      ...byId,
+      body: { acceptLateFee: true },
+    });
+    expect(cancelled.status).toBe(outcome);
+  },
+);

@@ -15,8 +15,8 @@ export const ringEndsAt = (now: Date): Date => addSeconds(now, RING_SECONDS);
 /** Starts the call of a locked, ready visit that has its specialist. */
 export async function ringPatient(context: Context, tx: Transaction, visit: VisitRow): Promise<VisitRow> {
   const now = context.clock.now();
-  const times = { calledAt: visit.calledAt ?? now, ringEndsAt: ringEndsAt(now) };
-  const called = await moveVisit(tx, visit, 'in_call', now, times).catch((error: unknown) => {
+  const ringing = { ringEndsAt: ringEndsAt(now) };
+  const called = await moveVisit(tx, visit, 'in_call', now, ringing).catch((error: unknown) => {
     throw violatedConstraint(error) === 'visits_one_call' ? new Refusal('specialist_busy') : error;
   });
   await announceRoom(context, tx, called);

@@ -34,12 +34,17 @@ function patientsCause(visit: VisitRow, now: Date): CancelCause {
   return isKeptWaiting(visit, now) ? 'not_called' : 'patient';
 }
 
+/** What a patient's arrival changes. Their wait starts anew only after a missed call. */
+export function arrival({ readyAt, missedCallAt }: VisitRow, now: Date) {
+  return { readyAt: readyAt && !missedCallAt ? readyAt : now, missedCallAt: null };
+}
+
 export const reportReady: VisitAction = async (tx, visit, now) => {
   if (!canJoin(visit, now)) {
     throw new Refusal(visit.status === 'scheduled' ? 'too_early_to_join' : 'visit_changed');
   }
-  if (visit.status === 'scheduled') await moveVisit(tx, visit, 'ready', now);
-  else if (visit.missedCallAt) await updateVisit(tx, visit, { missedCallAt: null });
+  if (visit.status === 'scheduled') await moveVisit(tx, visit, 'ready', now, arrival(visit, now));
+  else if (visit.missedCallAt) await updateVisit(tx, visit, arrival(visit, now));
 };
 
 export const recordNoShow: VisitAction = async (tx, visit, now) => {

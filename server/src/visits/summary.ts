@@ -47,7 +47,7 @@ export const visitSummaryFields = {
   createdAt: visits.createdAt,
   scheduledAt: visits.scheduledAt,
   holdExpiresAt: visits.holdExpiresAt,
-  calledAt: visits.calledAt,
+  readyAt: visits.readyAt,
   answeredAt: visits.answeredAt,
   missedCallAt: visits.missedCallAt,
 };

@@ -122,13 +122,20 @@ describe('waiting for the call', () => {
 
   test('says when the specialist is with another patient', async () => {
     const replies = { 'GET /visits/:id/presence': { patientPresent: true, specialistBusy: true } };
-    await renderMeeting({ status: 'ready', scheduledAt: inMinutes(-14) }, { replies });
+    await renderMeeting(
+      { status: 'ready', scheduledAt: inMinutes(-14), readyAt: inMinutes(-14) },
+      { replies },
+    );
     await screen.findByText(/Ingrid Holm is with another patient/);
     expect(screen.queryByText('Cancel and get a refund')).toBeNull();
   });
 
   test('offers the refund 15 minutes after the start', async () => {
-    const { server } = await renderMeeting({ status: 'ready', scheduledAt: inMinutes(-15) });
+    const { server } = await renderMeeting({
+      status: 'ready',
+      scheduledAt: inMinutes(-15),
+      readyAt: inMinutes(-15),
+    });
     await press('Cancel and get a refund');
     await press('Yes, cancel it');
     await screen.findByText('350 SEK, refund on its way');
@@ -138,7 +145,7 @@ describe('waiting for the call', () => {
   test('asks a patient who missed a call to say that they are back', async () => {
     const { phase } = await renderMeeting({
       status: 'ready',
-      calledAt: inMinutes(-2),
+      readyAt: inMinutes(-2),
       missedCallAt: inMinutes(-1),
     });
     await screen.findByText('You missed a call from Ingrid Holm');

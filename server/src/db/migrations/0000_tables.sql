@@ -224,7 +224,7 @@ CREATE TABLE "visits" (
 	"scheduled_at" timestamp (3) with time zone,
 	"ends_at" timestamp (3) with time zone,
 	"hold_expires_at" timestamp (3) with time zone,
-	"called_at" timestamp (3) with time zone,
+	"ready_at" timestamp (3) with time zone,
 	"ring_ends_at" timestamp (3) with time zone,
 	"answered_at" timestamp (3) with time zone,
 	"missed_call_at" timestamp (3) with time zone,

@@ -82,7 +82,7 @@ export const visits = pgTable(
     scheduledAt: instant(),
     endsAt: instant(),
     holdExpiresAt: instant(),
-    calledAt: instant(),
+    readyAt: instant(),
     ringEndsAt: instant(),
     answeredAt: instant(),
     missedCallAt: instant(),

@@ -1,4 +1,4 @@
-import { sessionEndsAt, type EventOf, type User } from '@hemstund/contract';
+import { sessionEndsAt, type EventOf, type Language, type User } from '@hemstund/contract';
 import { secretStorage } from '../services/storage/secretStorage';
 import { createSaved } from './createSaved';
 import { serverNow } from './serverClock';
@@ -10,11 +10,13 @@ interface Session {
   user: User | null;
   /** When the app locks itself, on the server's clock. */
   endsAtMs: number;
+  /** A language that this person chose, until the server has it for their mail. */
+  unsentLanguage: Language | null;
   /** Why the last session ended, for Sign-in to tell. */
   endCause: EndCause | null;
 }
 
-const NO_SESSION: Session = { token: null, user: null, endsAtMs: 0, endCause: null };
+const NO_SESSION: Session = { token: null, user: null, endsAtMs: 0, unsentLanguage: null, endCause: null };
 
 export const useSession = createSaved('session', secretStorage, NO_SESSION);
 

@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@hemstund/contract';
 import { useTranslation } from 'react-i18next';
 import { deviceLanguage } from '../../i18n';
+import { chooseLanguage } from '../../services/language';
 import { usePreferences } from '../../store/preferences';
 import { Heading, SegmentedControl } from '../common';
 
@@ -16,7 +17,7 @@ export function PreferenceChoices() {
         label={t('profile.language')}
         options={LANGUAGES.map((value) => ({ value, label: t(`profile.languages.${value}`) }))}
         value={preferences.language ?? deviceLanguage()}
-        onChange={(language) => usePreferences.setState({ language })}
+        onChange={chooseLanguage}
       />
       <Heading>{t('profile.theme')}</Heading>
       <SegmentedControl

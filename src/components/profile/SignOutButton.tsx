@@ -1,42 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasUnsentNote } from '../../hooks/useCloseVisit';
 import { useUnsentCount } from '../../hooks/useOutbox';
 import { useIsOnDuty } from '../../hooks/useQueue';
 import { useUser } from '../../hooks/useUser';
 import { signOut } from '../../services/signIn';
 import { Button, ConfirmDialog } from '../common';
 
-/** Asks first only when signing out would lose a message or end drop-in duty. */
+/** Asks first only when signing out would lose a message or a note, or end drop-in duty. */
 export function SignOutButton() {
   const { t } = useTranslation();
   const { id } = useUser();
-  const [asking, setAsking] = useState(false);
+  const [warning, setWarning] = useState('');
   const unsent = useUnsentCount();
   const onDuty = useIsOnDuty();
-  const warning =
-    unsent > 0
-      ? t('profile.signOut.unsent', { count: unsent })
-      : onDuty
-        ? t('profile.signOut.onDuty')
-        : undefined;
+
+  async function signOutOrAsk() {
+    const losses = [
+      unsent > 0 && t('profile.signOut.unsent', { count: unsent }),
+      (await hasUnsentNote(id).catch(() => false)) && t('profile.signOut.unsentNote'),
+      onDuty && t('profile.signOut.onDuty'),
+    ].filter(Boolean);
+    if (losses.length > 0) setWarning(losses.join('\n\n'));
+    else await signOut(id);
+  }
 
   return (
     <>
-      <Button
-        kind="secondary"
-        icon="log-out"
-        label={t('profile.signOut.label')}
-        onPress={() => (warning ? setAsking(true) : signOut(id))}
-      />
+      <Button kind="secondary" icon="log-out" label={t('profile.signOut.label')} onPress={signOutOrAsk} />
       <ConfirmDialog
         danger
-        visible={asking}
+        visible={warning !== ''}
         title={t('profile.signOut.question')}
         text={warning}
         confirmLabel={t('profile.signOut.anyway')}
         dismissLabel={t('profile.signOut.stay')}
         onConfirm={() => signOut(id)}
-        onDismiss={() => setAsking(false)}
+        onDismiss={() => setWarning('')}
       />
     </>
   );

@@ -54,6 +54,13 @@ test('language and theme are kept, and mail follows the language', async () => {
   expect(JSON.parse(disk.get('preferences')).state).toEqual({ language: 'sv', theme: 'dark' });
 });
 
+test("a language that someone left on the device does not change the next person's mail", async () => {
+  const server = await renderApp({ language: 'sv', user: { language: 'en' } });
+  await press('Profil', 'tab');
+  expect(await screen.findByRole('radio', { name: 'Svenska' })).toBeChecked();
+  expect(server.calls('PUT /me/language')).toEqual([]);
+});
+
 test("signing out warns of unsent messages, then wipes this person's data and nobody else's", async () => {
   await renderApp({ offline: true });
   await press('Profile', 'tab');
@@ -69,14 +76,16 @@ test("signing out warns of unsent messages, then wipes this person's data and no
   expect(keychain.get('session')).not.toMatch(/patient-token|Alva/);
 });
 
-test('a specialist on duty is warned before signing out', async () => {
+test('a specialist is warned of duty and of an unsent note before signing out', async () => {
   const { server } = await renderScreen(ProfileScreen, {
     role: 'specialist',
     replies: { 'GET /drop-in/duty': { active: true } },
   });
   await waitFor(() => expect(server.calls('GET /drop-in/duty')).toHaveLength(2));
+  disk.set(`user/${USERS.specialist.id}/note/visit`, JSON.stringify({ note: 'Mild eczema.' }));
   await press('Sign out');
   expect(await screen.findByText(/You are on drop-in duty/)).toBeOnTheScreen();
+  expect(screen.getByText(/A visit note hasn't been saved/)).toBeOnTheScreen();
   await press('Stay signed in');
   expect(server.calls('POST /auth/sign-out')).toEqual([]);
 });

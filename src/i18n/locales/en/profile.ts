@@ -24,6 +24,7 @@ export const profile = {
     question: 'Sign out?',
     unsent_one: "One message hasn't been sent yet. Signing out deletes it.",
     unsent_other: "{{count}} messages haven't been sent yet. Signing out deletes them.",
+    unsentNote: "A visit note hasn't been saved to its visit yet. Signing out deletes it.",
     onDuty:
       'You are on drop-in duty. If nobody is left on duty, the patients who are waiting lose their place and are refunded.',
     anyway: 'Sign out anyway',

@@ -26,6 +26,7 @@ export const profile: typeof english = {
     question: 'Vill du logga ut?',
     unsent_one: 'Ett meddelande har inte skickats än. Det raderas om du loggar ut.',
     unsent_other: '{{count}} meddelanden har inte skickats än. De raderas om du loggar ut.',
+    unsentNote: 'En anteckning har inte sparats i sitt besök än. Den raderas om du loggar ut.',
     onDuty:
       'Du tar emot drop-in. Om ingen annan gör det förlorar de som väntar sin plats och får pengarna tillbaka.',
     anyway: 'Logga ut ändå',

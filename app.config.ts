@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAppDelegate } from 'expo/config-plugins';
 
 const APP_ID = 'se.hemstund.app';
 const INDIGO = '#4F46C8';
@@ -70,8 +71,24 @@ const config: ExpoConfig = {
   ],
 };
 
+/** SQLite lives in Documents, which iOS copies to iCloud unless the app says otherwise. */
+const EXCLUDE_FROM_BACKUP = `var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? documents.setResourceValues(resourceValues)
+
+    `;
+
+const withoutIosBackup = (app: ExpoConfig) =>
+  withAppDelegate(app, (project) => {
+    const file = project.modResults;
+    file.contents = file.contents.replace('let delegate = ', (line) => EXCLUDE_FROM_BACKUP + line);
+    return project;
+  });
+
 // A function, because Expo loads this file before it has read .env.
-export default (): ExpoConfig => ({
-  ...config,
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN },
-});
+export default (): ExpoConfig =>
+  withoutIosBackup({
+    ...config,
+    extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN },
+  });

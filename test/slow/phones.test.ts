@@ -76,6 +76,10 @@ describe('the generated projects', () => {
     expect(await manifest()).toContain('<data android:scheme="hemstund"/>');
   });
 
+  test('iOS keeps the database out of backups', async () => {
+    expect(await read('ios/Hemstund/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
+  });
+
   test('iOS explains each permission in both languages', async () => {
     const used = ['Camera', 'Microphone', 'PhotoLibrary'];
     const [english, swedish] = await Promise.all(

@@ -52,7 +52,11 @@ export default defineConfig(
     },
   },
   { files: ['src/**', 'App.tsx'], ...reactHooks.configs.flat.recommended },
-  { files: ['*.config.js'], languageOptions: { sourceType: 'commonjs' } },
+  {
+    files: ['*.config.js', '**/*.cjs'],
+    languageOptions: { sourceType: 'commonjs' },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   forbid(['src/**', 'App.tsx', 'index.ts'], noServer),
   forbid(['server/**', 'contract/**'], noApp),
   layerRules,

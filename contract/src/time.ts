@@ -6,7 +6,7 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export const CLINIC_TIME_ZONE = 'Europe/Stockholm';
+const CLINIC_TIME_ZONE = 'Europe/Stockholm';
 
 /** Every reply states the server's time, in milliseconds since 1970, so that a wrong device clock changes nothing. */
 export const SERVER_TIME_HEADER = 'x-server-time';

@@ -31,7 +31,6 @@ export type Specialty = (typeof SPECIALTIES)[number];
 export const SLOT_STATUSES = ['free', 'held', 'booked'] as const;
 
 export const VISIT_KINDS = ['booked_by_staff', 'booked_by_patient', 'drop_in', 'follow_up'] as const;
-export type VisitKind = (typeof VISIT_KINDS)[number];
 
 export const UNFINISHED_STATUSES = ['pending_payment', 'scheduled', 'ready', 'in_call'] as const;
 export const VISIT_STATUSES = [

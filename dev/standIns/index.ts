@@ -24,8 +24,6 @@ interface StandInOptions {
   frontPage?: FastifyPluginAsync;
 }
 
-export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
-
 /** Starts local stand-ins for BankID, the payment gateway and the mail server. */
 export async function startStandIns(options: StandInOptions) {
   const { clock, host = '127.0.0.1', port = 0, publicHost = host, frontPage } = options;

@@ -5,7 +5,6 @@ import type { RouteTable } from './route';
 import { visitSummary } from './visits';
 
 const queuePlace = z.object({ position: z.int(), waitMinutes: z.int() });
-export type QueuePlace = z.input<typeof queuePlace>;
 
 const queueEntry = z.object({
   visitId: id,

@@ -38,7 +38,7 @@ export const visitSummary = z.object({
 });
 export type VisitSummary = z.input<typeof visitSummary>;
 
-export const visitRecord = z.object({
+const visitRecord = z.object({
   personalNumber: z.string(),
   reason: z.string(),
   note: z.string().nullable(),

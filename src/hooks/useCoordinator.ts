@@ -1,5 +1,5 @@
 import type { ClinicDay } from '@hemstund/contract';
-import { FREE_TIME_ROUTES } from './booking';
+import { FREE_TIME_ROUTES } from './useBooking';
 import { useApiMutation, useApiQuery, usePagedQuery } from './useApi';
 import { useVisitMutation } from './useVisit';
 

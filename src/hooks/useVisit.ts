@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import { VISIT_ROUTES } from '../services/queries/keepFresh';
 import { routeQuery, type RouteReplying } from '../services/queries/options';
 import { findListedVisit, visitListQuery, type VisitList } from '../services/queries/visitCopy';
-import { useApiMutation, type MutationOptions } from './useApi';
+import { useApiMutation, useApiQuery, type MutationOptions } from './useApi';
 
 const visitQuery = (id: string) => routeQuery('GET /visits/:id', { params: { id } });
 
@@ -18,6 +18,8 @@ export function useVisit(visitId: string) {
     initialDataUpdatedAt: () => findListedVisit(client, visitId)?.updatedAt,
   });
 }
+
+export const useVisitRecord = (id: string) => useApiQuery('GET /visits/:id/record', { params: { id } });
 
 /** For a route that replies with the visit it changed: `useVisit` shows the reply, and the lists follow. */
 export function useVisitMutation<Key extends RouteReplying<VisitSummary>>(

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAgreementCheck } from '../../hooks/booking';
+import { useAgreementCheck } from '../../hooks/useBooking';
 import { errorText } from '../../utils/errorText';
 import { Button, Notice } from '../common';
 import { FormField } from '../common/FormField';

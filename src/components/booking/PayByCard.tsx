@@ -1,7 +1,7 @@
 import type { VisitSummary } from '@hemstund/contract';
 import { useEffect, useEffectEvent, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCardPayment } from '../../hooks/payment';
+import { useCardPayment } from '../../hooks/usePayment';
 import { Button, ErrorNotice, Notice } from '../common';
 
 interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'kind'> {

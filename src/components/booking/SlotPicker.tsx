@@ -1,7 +1,7 @@
 import { clinicDayOf, type ClinicDay, type FreeSlot } from '@hemstund/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFreeSlots } from '../../hooks/booking';
+import { useFreeSlots } from '../../hooks/useBooking';
 import { formatLongDay } from '../../utils/format';
 import { Button, DayStrip, EmptyState, ErrorNotice, Heading, QueryView, TimeGrid } from '../common';
 

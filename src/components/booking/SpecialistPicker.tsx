@@ -1,6 +1,6 @@
 import { MINUTE_MS, type Specialist, type Specialty } from '@hemstund/contract';
 import { useTranslation } from 'react-i18next';
-import { useSpecialists } from '../../hooks/booking';
+import { useSpecialists } from '../../hooks/useBooking';
 import { useNow } from '../../hooks/useNow';
 import { formatDayAndTime, specialtyName } from '../../utils/format';
 import { Card, CardRow, DetailRows, EmptyState, Initials, QueryView } from '../common';

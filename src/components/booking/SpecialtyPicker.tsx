@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Offer, type Specialty } from '@hemstund/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSpecialties } from '../../hooks/booking';
+import { useSpecialties } from '../../hooks/useBooking';
 import { useNow } from '../../hooks/useNow';
 import { radius, size, space, themedStyles } from '../../theme';
 import { formatDayAndTime, specialtyName } from '../../utils/format';

@@ -2,7 +2,7 @@ import type { QueueEntry } from '@hemstund/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useCancelVisit } from '../../hooks/visits';
+import { useCancelVisit } from '../../hooks/useBooking';
 import { space } from '../../theme';
 import { Button, ConfirmDialog } from '../common';
 import { QueueList } from '../staff/QueueList';

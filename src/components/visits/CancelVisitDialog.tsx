@@ -2,7 +2,7 @@ import { cancellationTerms, type VisitSummary } from '@hemstund/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiError } from '../../api/errors';
-import { useCancelVisit } from '../../hooks/visits';
+import { useCancelVisit } from '../../hooks/useBooking';
 import { serverNow } from '../../store/serverClock';
 import { showSnackbar } from '../../store/snackbar';
 import { formatPrice } from '../../utils/format';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useVisitRecord } from '../../hooks/visits';
+import { useVisitRecord } from '../../hooks/useVisit';
 import { Card, Notice, QueryView, Text } from '../common';
 
 /** A visit's health text, which always comes from the server. */

@@ -7,7 +7,7 @@ import { SlotGone } from '../../components/booking/SlotGone';
 import { useRequestForm, type VisitRequest } from '../../components/booking/useRequestForm';
 import { Screen } from '../../components/common';
 import { CancellationNotice } from '../../components/visits/CancellationNotice';
-import { useBookVisit, useSlot } from '../../hooks/booking';
+import { useBookVisit, useSlot } from '../../hooks/useBooking';
 import type { StackProps } from '../../navigation/routes';
 import { chooseOffer, useBookingChoices } from '../../store/bookingDraft';
 import { BackToFirstStep, bookingStep, moveOn } from './steps';

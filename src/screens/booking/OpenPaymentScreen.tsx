@@ -18,7 +18,7 @@ import { VisitFacts } from '../../components/visits/VisitFacts';
 import { refundText } from '../../components/visits/visitWords';
 import { useNow } from '../../hooks/useNow';
 import { useVisit } from '../../hooks/useVisit';
-import { useCancelVisit } from '../../hooks/visits';
+import { useCancelVisit } from '../../hooks/useBooking';
 import type { StackProps } from '../../navigation/routes';
 import { moveOn } from './steps';
 

@@ -8,7 +8,7 @@ import { WaitingStatus } from '../../components/call/WaitingStatus';
 import { Button, ConfirmDialog, EmergencyNotice, Notice, QueryView, Screen } from '../../components/common';
 import { isPaidByCard } from '../../components/visits/visitWords';
 import { useQueuePlace, useStandBy } from '../../hooks/useMeeting';
-import { useCancelVisit } from '../../hooks/visits';
+import { useCancelVisit } from '../../hooks/useBooking';
 import { useConnection } from '../../store/connection';
 import { formatPrice, specialtyName } from '../../utils/format';
 

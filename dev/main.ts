@@ -56,7 +56,10 @@ async function startClinic({ listenHost: host, publicHost }: Network) {
 
 function printWayIn({ publicHost }: Network) {
   const { patient, specialist } = TEST_LOGINS;
-  const onPhone = publicHost === LOOPBACK ? 'start with: npm run dev -- --lan' : addressOf('app', publicHost);
+  const onPhone =
+    publicHost === LOOPBACK
+      ? 'start with: npm run dev -- --lan'
+      : `${addressOf('app', publicHost)}, in a development build`;
   console.log(`
 Hemstund is running. Ctrl-C stops it.
 

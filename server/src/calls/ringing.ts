@@ -15,11 +15,12 @@ export const ringEndsAt = (now: Date): Date => addSeconds(now, RING_SECONDS);
 /** Starts the call of a locked, ready visit that has its specialist. */
 export async function ringPatient(context: Context, tx: Transaction, visit: VisitRow): Promise<VisitRow> {
   const now = context.clock.now();
+  // Events go out in order on commit, and this one starts the media.
+  await announceRoom(context, tx, { ...visit, status: 'in_call' });
   const ringing = { ringEndsAt: ringEndsAt(now) };
   const called = await moveVisit(tx, visit, 'in_call', now, ringing).catch((error: unknown) => {
     throw violatedConstraint(error) === 'visits_one_call' ? new Refusal('specialist_busy') : error;
   });
-  await announceRoom(context, tx, called);
   await publish(tx, [`user:${visit.patientId}`], { type: 'call.incoming', visitId: visit.id });
   return called;
 }

@@ -34,7 +34,7 @@ export function VideoCall({ visit }: { visit: VisitSummary }) {
   );
   // On a low screen the initials and the self-view give way to the news of a drop.
   const crowded = low && (phase === 'reconnecting' || phase === 'lost');
-  const portrait = !stream && !crowded;
+  const portrait = (!stream || phase !== 'live') && !crowded;
 
   return (
     <CallTheme>

@@ -121,8 +121,9 @@ export class Stay {
 
   private describe(choices: Choices): Partial<RoomState> {
     const { phase, endCause } = this.seat.call;
-    const liveLink = phase === 'live' ? this.seat.link : null;
-    const { encrypted, quality, staysPoor } = liveLink?.health ?? UNMEASURED;
+    // A view that is in place while the call connects shows the very first frame.
+    const link = phase === 'live' || phase === 'connecting' ? this.seat.link : null;
+    const { encrypted, quality, staysPoor } = link?.health ?? UNMEASURED;
     const soundOnly = choices.soundOnly || this.other.soundOnly;
     return {
       phase,
@@ -132,7 +133,7 @@ export class Stay {
       camera: this.devices.camera.result,
       microphone: this.devices.microphone.result,
       localStream: this.devices.camera.stream,
-      remoteStream: liveLink && !this.other.cameraOff && !soundOnly ? liveLink.stream : null,
+      remoteStream: link && !this.other.cameraOff && !soundOnly ? link.stream : null,
       encrypted,
       quality,
       staysPoor: staysPoor && !soundOnly,

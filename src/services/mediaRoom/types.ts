@@ -66,7 +66,7 @@ export interface RoomState {
   microphoneLevel: number;
   choices: Choices;
   other: SharedChoices;
-  /** Null whenever there is no picture to show, so a view is never a black box. */
+  /** Null when there is no picture to show. The other's may come ahead of its first frame, while connecting. */
   localStream: VideoStream | null;
   remoteStream: VideoStream | null;
   /** Whether the connection's statistics show DTLS and SRTP ciphers in use. */

@@ -12,6 +12,7 @@ export function useDeviceSwitches() {
   const dark = useRoomState(
     ({ choices, camera }) => choices.cameraOff || choices.soundOnly || hasFailed(camera),
   );
+  const heldOff = useRoomState(({ other, choices }) => other.soundOnly && !choices.soundOnly);
 
   return {
     microphone: {
@@ -22,6 +23,7 @@ export function useDeviceSwitches() {
     },
     camera: {
       off: dark,
+      disabled: heldOff,
       icon: dark ? 'video-off' : 'video',
       label: t(dark ? 'call.controls.cameraOn' : 'call.controls.cameraOff'),
       onPress: () => room.choose({ cameraOff: !dark, soundOnly: false }),

@@ -136,4 +136,15 @@ test('a connection that stays poor offers sound only, which stops video both way
   await onEach(pages, expectSound);
   for (const page of pages)
     await expect.poll(() => openedDevices(page)).toEqual(['audio live', 'video ended']);
+  await expect(specialist.getByText('Sound only')).toBeVisible();
+  await expect(button(specialist, 'Camera on')).toBeDisabled();
+
+  await test.step('each camera comes back only when its owner says so', async () => {
+    patient.line.mend();
+    await button(patient, 'Camera on').click();
+    await expectFrames(specialist);
+    expect(await openedDevices(specialist)).toEqual(['audio live', 'video ended']);
+    await button(specialist, 'Camera on').click();
+    await expectFrames(patient);
+  });
 });

@@ -1,4 +1,5 @@
 import { Camera } from 'expo-camera';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { mediaDevices } from 'react-native-webrtc';
 import { Devices } from './devices';
 
@@ -32,6 +33,7 @@ async function openDevices({ muted = false } = {}) {
 
 beforeEach(() => {
   inUse = [];
+  jest.spyOn(PermissionsAndroid, 'request').mockClear().mockResolvedValue('denied');
   for (const permission of Object.values(Camera)) permission.mockReset().mockResolvedValue({ granted: true });
   mediaDevices.getUserMedia.mockReset().mockImplementation(async (wanted) => openStream(wanted));
 });
@@ -45,6 +47,12 @@ test('a denied camera costs no sound, and opens without a new question once it i
   await settled();
   expect(inUse).toEqual(['microphone', 'user']);
   expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('Android asks for Bluetooth headsets, and a no costs nothing else', async () => {
+  await openDevices();
+  expect(PermissionsAndroid.request).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(inUse).toEqual(['microphone', 'user']);
 });
 
 test.each([

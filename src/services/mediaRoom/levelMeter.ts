@@ -5,6 +5,7 @@ const READ_EVERY_MS = 120;
 const SILENCE_DB = -55;
 
 type Connection = InstanceType<typeof RTCPeerConnection>;
+type Description = { type: 'offer' | 'answer'; sdp: string };
 
 /**
  * Reports a microphone's loudness until the returned function is called. Phones have no Web Audio, and
@@ -35,10 +36,10 @@ export function watchLevel(microphone: MediaStreamTrack, onLevel: (level: number
 }
 
 async function connect(sender: Connection, receiver: Connection): Promise<void> {
-  const offer = { type: 'offer', sdp: await sdpOf(sender.createOffer()) } as const;
+  const offer = (await sender.createOffer()) as Description;
   await sender.setLocalDescription(offer);
   await receiver.setRemoteDescription(offer);
-  const answer = { type: 'answer', sdp: await sdpOf(receiver.createAnswer()) } as const;
+  const answer = (await receiver.createAnswer()) as Description;
   await sender.setRemoteDescription(answer);
   // One side's candidates are enough: the other learns the address from the first packet.
   receiver.addEventListener('icecandidate', ({ candidate }) => {
@@ -46,8 +47,6 @@ async function connect(sender: Connection, receiver: Connection): Promise<void> 
   });
   await receiver.setLocalDescription(answer);
 }
-
-const sdpOf = async (description: Promise<{ sdp?: string }>) => (await description).sdp ?? '';
 
 /** The statistic is linear, and ears are not. */
 function loudness(audioLevel: number): number {

@@ -78,12 +78,14 @@ export class Stay {
 
     const choices = { ...CLOSED_ROOM.choices, ...this.chosen };
     this.other = this.seat.link?.otherChoices ?? this.other;
+    // The other side's sound only turns this camera off, and only its owner turns it on again.
+    if (this.other.soundOnly && !choices.cameraOff) return this.choose({ cameraOff: true });
     if (!holdsDevices(phase)) {
       this.stopListening();
       this.stopListening = null;
       this.devices.release();
     } else if (this.choicesLoaded) {
-      const filming = !choices.cameraOff && !choices.soundOnly && !this.other.soundOnly;
+      const filming = !choices.cameraOff && !choices.soundOnly;
       this.devices.want(choices.muted, filming ? choices.facing : null);
     }
     if (isOnCall(phase)) this.sendMedia(choices);

@@ -58,7 +58,7 @@ test('if the deadline passes while the dialog is open, it asks again before acce
 });
 
 test('a patient who was kept waiting is offered a free cancellation', async () => {
-  await renderVisit(sampleVisit({ status: 'ready', scheduledAt: inMinutes(-15) }));
+  await renderVisit(sampleVisit({ status: 'ready', scheduledAt: inMinutes(-15), readyAt: inMinutes(-15) }));
   await screen.findByText('A rash.');
   fireEvent.press(screen.getByText('Cancel visit'));
   expect(screen.getByText(/350 SEK goes back to the card/)).toBeOnTheScreen();

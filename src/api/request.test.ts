@@ -1,5 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '@hemstund/contract';
 import { NOW, onePage, preparePhone, refusal, USERS } from '../../test/app/render';
+import { pass } from '../../test/app/time';
 import { useConnection } from '../store/connection';
 import { distrustStopwatch, learnServerTime, serverNow } from '../store/serverClock';
 import { beginSession, useSession } from '../store/session';
@@ -31,7 +32,7 @@ test('a refusal keeps its code and fields, and counts as being online', async ()
 test('a server that never answers is unreachable once the timeout has passed', async () => {
   await preparePhone({ replies: { 'GET /me': new Promise(() => undefined) } });
   const outcome = request('GET /me').catch((error) => error.code);
-  await jest.advanceTimersByTimeAsync(20 * SECOND_MS);
+  await pass(20 * SECOND_MS);
   expect(await outcome).toBe('unreachable');
   expect(useConnection.getState().status).toBe('server_unreachable');
 });

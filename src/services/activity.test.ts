@@ -1,10 +1,10 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hemstund/contract';
 import { NOW, preparePhone, refusal, USERS } from '../../test/app/render';
+import { pass } from '../../test/app/time';
 import { distrustStopwatch } from '../store/serverClock';
 import { useSession } from '../store/session';
 import { attend, noteTouch, watchActivity } from './activity';
 
-const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const endCause = () => useSession.getState().endCause;
 let server;
 let stop;

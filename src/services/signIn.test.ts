@@ -2,13 +2,14 @@ import { SIGN_IN_POLL_MS, SIGN_IN_TIMEOUT_MS } from '@hemstund/contract';
 import { Linking } from 'react-native';
 import { keychain } from '../../test/app/device';
 import { EID, preparePhone, refusal } from '../../test/app/render';
+import { pass } from '../../test/app/time';
 import { useSession } from '../store/session';
 import { useSignIn } from '../store/signIn';
 import { cancelSignIn, startSignIn, watchSignIn } from './signIn';
 
 const START = 'POST /auth/eid/start';
 const RESULT = 'GET /auth/eid/result';
-const polls = (count) => jest.advanceTimersByTimeAsync(count * SIGN_IN_POLL_MS);
+const polls = (count) => pass(count * SIGN_IN_POLL_MS);
 const keysUsed = () => new Set(server.requests.map(({ input }) => input.headers['x-sign-in-key']));
 let server;
 let stop;
@@ -52,7 +53,10 @@ test('lost replies are asked for again with the same key, which is forgotten aft
 });
 
 test('a result that arrives after Cancel signs nobody in, and a retry has a new key', async () => {
-  server.replies[RESULT] = () => (cancelSignIn(), EID.complete);
+  server.replies[RESULT] = () => {
+    cancelSignIn();
+    return EID.complete;
+  };
   startSignIn('other_device');
   await polls(2);
   expect(useSession.getState().token).toBeNull();
@@ -70,7 +74,7 @@ test.each([
 ])('a start that does not succeed ends as %s', async (failure, reply) => {
   server.replies[START] = reply;
   startSignIn('this_device');
-  await jest.advanceTimersByTimeAsync(SIGN_IN_TIMEOUT_MS);
+  await pass(SIGN_IN_TIMEOUT_MS);
   expect(useSignIn.getState()).toMatchObject({ attempt: null, failure });
 });
 

@@ -1,13 +1,13 @@
 import { MINUTE_MS, SECOND_MS } from '@hemstund/contract';
 import NetInfo from '@react-native-community/netinfo';
 import { preparePhone } from '../../test/app/render';
+import { pass } from '../../test/app/time';
 import { useConnection } from '../store/connection';
 import { useSession } from '../store/session';
 import { stopAll } from '../utils/stopAll';
 import { watchConnection } from './connection';
 import { socket } from './socket';
 
-const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const status = () => useConnection.getState().status;
 const deviceSays = (isConnected) => NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 let server;

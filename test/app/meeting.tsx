@@ -1,17 +1,7 @@
 import { IncomingCall } from '../../src/components/call/IncomingCall';
 import { MeetingScreen } from '../../src/screens/call/MeetingScreen';
-import { inMinutes, renderScreen, sampleVisit } from './render';
+import { inMinutes, RECORD, renderScreen, sampleVisit } from './render';
 import { createScriptedRoom } from './scriptedRoom';
-
-export const RECORD = {
-  personalNumber: '190099000001',
-  reason: 'An itchy rash.',
-  note: null,
-  followUpRequested: false,
-};
-export const UNDER_WAY = { status: 'in_call', readyAt: inMinutes(-3), answeredAt: inMinutes(-3) };
-
-export { button, press } from './controls';
 
 const MeetingInApp = (props) => (
   <>

@@ -61,6 +61,12 @@ export async function preparePhone({
   return server;
 }
 
+/** Takes the server away, and has the app know it. */
+export async function goOffline(server) {
+  server.reachable = false;
+  await act(async () => reportReachable(false));
+}
+
 const Stack = createNativeStackNavigator();
 const Elsewhere = () => null;
 

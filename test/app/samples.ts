@@ -22,6 +22,14 @@ export const USERS = {
   coordinator: user('coordinator', 3, 'Nils', 'Dahl'),
 };
 
+/** The specialist as booking lists them. */
+export const SPECIALIST = {
+  id: USERS.specialist.id,
+  name: 'Ingrid Holm',
+  specialty: 'dermatology',
+  yearsExperience: 14,
+};
+
 /** A paid visit three days ahead, unless told otherwise. */
 export const sampleVisit = (changes = {}) => ({
   id: '00000000-0000-4000-8000-000000000100',
@@ -42,6 +50,14 @@ export const sampleVisit = (changes = {}) => ({
   missedCallAt: null,
   ...changes,
 });
+
+export const RECORD = {
+  personalNumber: USERS.patient.personalNumber,
+  reason: 'An itchy rash.',
+  note: null,
+  followUpRequested: false,
+};
+export const UNDER_WAY = { status: 'in_call', readyAt: inMinutes(-3), answeredAt: inMinutes(-3) };
 
 export const onePage = (...items) => ({ items, next: null });
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { button, press, renderMeeting } from '../../../test/app/meeting';
+import { button, press } from '../../../test/app/controls';
+import { renderMeeting } from '../../../test/app/meeting';
 import { inMinutes, onePage, renderScreen, sampleVisit } from '../../../test/app/render';
 import { setCallIntent } from '../../store/callIntent';
 import { IncomingCall } from './IncomingCall';

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { refusal, renderScreen, sampleVisit, USERS } from '../../../test/app/render';
+import { refusal, renderScreen, sampleVisit, SPECIALIST, USERS } from '../../../test/app/render';
 import { chooseOffer, typedRequest } from '../../store/bookingDraft';
 import { endSession, useSession } from '../../store/session';
 import { BookReasonScreen } from './BookReasonScreen';
@@ -7,13 +7,7 @@ import { BookSpecialistScreen } from './BookSpecialistScreen';
 import { BookSpecialtyScreen } from './BookSpecialtyScreen';
 import { BookTimeScreen } from './BookTimeScreen';
 
-const specialist = {
-  id: USERS.specialist.id,
-  name: 'Ingrid Holm',
-  specialty: 'dermatology',
-  yearsExperience: 14,
-};
-const offer = { id: 'slot', start: '2027-03-28T08:00:00Z', specialist };
+const offer = { id: 'slot', start: '2027-03-28T08:00:00Z', specialist: SPECIALIST };
 
 function renderWithChoices(Screen, { replies = {}, ...options } = {}) {
   useSession.setState({ token: null, user: USERS.patient });
@@ -40,7 +34,7 @@ test('only a specialty with a free time offers First available', async () => {
 test('a specialist is shown with specialty and experience', async () => {
   await renderWithChoices(BookSpecialistScreen, {
     language: 'sv',
-    replies: { 'GET /specialties/:specialty/specialists': [{ ...specialist, firstFree: offer }] },
+    replies: { 'GET /specialties/:specialty/specialists': [{ ...SPECIALIST, firstFree: offer }] },
   });
   expect(await screen.findByText(/Dermatologi.*14 års erfarenhet/)).toBeOnTheScreen();
 });

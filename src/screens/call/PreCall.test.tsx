@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Linking } from 'react-native';
-import { button, press, renderMeeting } from '../../../test/app/meeting';
-import { inMinutes, refusal, sampleVisit } from '../../../test/app/render';
+import { button, press } from '../../../test/app/controls';
+import { renderMeeting } from '../../../test/app/meeting';
+import { goOffline, inMinutes, refusal, sampleVisit } from '../../../test/app/render';
 import * as activity from '../../services/activity';
 import { setCallIntent } from '../../store/callIntent';
-import { reportReachable } from '../../store/connection';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
@@ -75,8 +75,7 @@ describe('the pre-call check', () => {
   test('fails its connection check while offline', async () => {
     const { server } = await renderMeeting();
     await button("I'm ready");
-    server.reachable = false;
-    await act(async () => reportReachable(false));
+    await goOffline(server);
     expect(screen.getByText('Offline')).toBeVisible();
     expect(await button("I'm ready")).toBeDisabled();
   });

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { button, press, renderMeeting, UNDER_WAY } from '../../../test/app/meeting';
-import { reportReachable } from '../../store/connection';
+import { button, press } from '../../../test/app/controls';
+import { renderMeeting } from '../../../test/app/meeting';
+import { goOffline, UNDER_WAY } from '../../../test/app/render';
 
 async function renderLiveCall(options = {}) {
   const meeting = await renderMeeting(UNDER_WAY, options);
@@ -89,8 +90,7 @@ describe('a live call', () => {
 
   test('minds a lost server only until the call is through', async () => {
     const { server, play } = await renderLiveCall();
-    server.reachable = false;
-    await act(async () => reportReachable(false));
+    await goOffline(server);
     expect(screen.queryByText('Reconnecting')).toBeNull();
     await play({ phase: 'ringing' });
     expect(screen.getByText('Reconnecting')).toBeVisible();

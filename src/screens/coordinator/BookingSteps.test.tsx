@@ -1,5 +1,6 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { inMinutes, refusal, renderScreen, sampleVisit } from '../../../test/app/render';
+import { screen } from '@testing-library/react-native';
+import { press, typeInto } from '../../../test/app/controls';
+import { inMinutes, refusal, renderScreen, sampleVisit, SPECIALIST } from '../../../test/app/render';
 import { BookFollowUpScreen } from './BookFollowUpScreen';
 import { BookForPatientScreen } from './BookForPatientScreen';
 
@@ -9,7 +10,7 @@ const NUMBER = '900803-2386';
 
 const visit = sampleVisit();
 const patient = { ...visit.patient, hasProfile: true, partner: 'Norrsken' };
-const specialist = { ...visit.specialist, specialty: 'dermatology', yearsExperience: 14 };
+
 const slots = [
   { id: 'first', start: inMinutes(60) },
   { id: 'second', start: inMinutes(80) },
@@ -20,16 +21,14 @@ const open = (Screen, replies, params?) =>
     role: 'coordinator',
     params,
     replies: {
-      'GET /specialties': [{ specialty: 'dermatology', firstFree: { ...slots[0], specialist } }],
+      'GET /specialties': [{ specialty: 'dermatology', firstFree: { ...slots[0], specialist: SPECIALIST } }],
       'GET /specialists/:id/slots': { slots, later: null },
       ...replies,
     },
   });
-const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
-const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
 
 async function search(number) {
-  await type('Personal ID number', number);
+  await typeInto('Personal ID number', number);
   await press('Find patient');
 }
 
@@ -56,8 +55,8 @@ test('when the time is taken, another is chosen and the type and reason are kept
   await search(NUMBER);
   await press(/First available/);
   await screen.findByText('Norrsken pays for this visit.');
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Follow-up' }));
-  await type(/Reason for the visit/, 'Test results');
+  await press('Follow-up', 'radio');
+  await typeInto(/Reason for the visit/, 'Test results');
 
   await press('Book and send instructions');
   await screen.findByText(/That time was just taken/);

@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { press } from '../../../test/app/controls';
 import { inMinutes, onePage, refusal, renderScreen, sampleVisit } from '../../../test/app/render';
 import { StaffDashboardScreen } from './StaffDashboardScreen';
 
@@ -17,7 +18,6 @@ const open = (replies = {}) =>
     role: 'coordinator',
     replies: { 'GET /schedule': onePage(), 'GET /drop-in/queue': [], 'GET /tasks': onePage(), ...replies },
   });
-const press = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
 
 test("it opens on today's visits, and reaches other days and a visit", async () => {
   const { server, route } = await open({
@@ -25,13 +25,13 @@ test("it opens on today's visits, and reaches other days and a visit", async () 
   });
   await screen.findByText(/Today at 10:00/);
 
-  await press('button', 'Next week');
-  await press('radio', 'Tuesday 9 February');
+  await press('Next week');
+  await press('Tuesday 9 February', 'radio');
   await screen.findByText('No visits this day');
   expect(server.calls('GET /schedule').at(-1).query).toEqual({ day: '2027-02-09' });
 
-  await press('button', 'Go to today');
-  await press('button', /Alva Berg/);
+  await press('Go to today');
+  await press(/Alva Berg/);
   expect(route()).toMatchObject({ name: 'VisitAdmin', params: { visitId: visit.id } });
 });
 
@@ -40,7 +40,7 @@ test('a list that failed to load can be tried again', async () => {
   await screen.findByText("We couldn't load this");
 
   server.replies['GET /schedule'] = onePage(visit);
-  await press('button', 'Try again');
+  await press('Try again');
 
   expect(await screen.findByText('Alva Berg')).toBeOnTheScreen();
 });
@@ -55,20 +55,20 @@ test('the inbox counts unread messages and opens a thread', async () => {
   };
   const { route } = await open({ 'GET /threads/unread': { unread: 2 }, 'GET /threads': onePage(thread) });
 
-  await press('radio', 'Inbox 2');
-  await press('button', /My cream/);
+  await press('Inbox 2', 'radio');
+  await press(/My cream/);
 
   expect(route()).toMatchObject({ name: 'Thread', params: { threadId: 'thread' } });
 });
 
 test('a patient is removed from the queue at the clinic’s cost, after a question', async () => {
   const { server } = await open({ 'GET /drop-in/queue': [waiting], 'POST /visits/:id/cancel': visit });
-  await press('radio', 'Queue 1');
-  await press('button', 'Remove and refund: Alva Berg');
+  await press('Queue 1', 'radio');
+  await press('Remove and refund: Alva Berg');
   expect(server.calls('POST /visits/:id/cancel')).toEqual([]);
 
   server.replies['GET /drop-in/queue'] = [];
-  await press('button', 'Yes, remove');
+  await press('Yes, remove');
 
   await screen.findByText('Nobody is waiting');
   expect(server.calls('POST /visits/:id/cancel')).toMatchObject([
@@ -78,8 +78,8 @@ test('a patient is removed from the queue at the clinic’s cost, after a questi
 
 test('the question goes away if a specialist takes the patient first', async () => {
   const { server } = await open({ 'GET /drop-in/queue': [waiting] });
-  await press('radio', 'Queue 1');
-  await press('button', /Remove and refund/);
+  await press('Queue 1', 'radio');
+  await press(/Remove and refund/);
 
   server.replies['GET /drop-in/queue'] = [];
   await server.emit({ type: 'dropIn.changed' });
@@ -93,12 +93,12 @@ test('a failed refund is closed as paid back, and a follow-up leads to booking',
     'GET /tasks': onePage(task('refund_failed')),
     'POST /tasks/:id/done': undefined,
   });
-  await press('radio', 'Tasks 1');
-  await press('button', 'Close the task');
+  await press('Tasks 1', 'radio');
+  await press('Close the task');
   server.replies['GET /tasks'] = onePage(task('follow_up'));
-  await press('button', 'Mark as paid back');
+  await press('Mark as paid back');
 
-  await press('button', 'Book the follow-up');
+  await press('Book the follow-up');
   expect(server.calls('POST /tasks/:id/done')).toMatchObject([{ params: { id: 'refund_failed' } }]);
   expect(route()).toMatchObject({ name: 'BookFollowUp', params: { taskId: 'follow_up' } });
 });

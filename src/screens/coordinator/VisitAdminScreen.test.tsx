@@ -1,18 +1,17 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { inMinutes, renderScreen, sampleVisit } from '../../../test/app/render';
+import { screen } from '@testing-library/react-native';
+import { button, press } from '../../../test/app/controls';
+import { inMinutes, RECORD, renderScreen, sampleVisit } from '../../../test/app/render';
 import { VisitAdminScreen } from './VisitAdminScreen';
 
 function open(changes) {
   const visit = sampleVisit(changes);
   const replies = {
     'GET /visits/:id': visit,
-    'GET /visits/:id/record': { personalNumber: '190099000001', reason: 'An itchy rash.', note: null },
+    'GET /visits/:id/record': RECORD,
     'POST /visits/:id/cancel': visit,
   };
   return renderScreen(VisitAdminScreen, { role: 'coordinator', params: { visitId: visit.id }, replies });
 }
-const button = (name) => screen.findByRole('button', { name });
-const press = async (name) => fireEventAsync.press(await button(name));
 
 test.each([
   ['Possible 15 minutes after the start.', { scheduledAt: inMinutes(-10) }],

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-import { button, press, renderMeeting } from '../../../test/app/meeting';
-import { reportReachable } from '../../store/connection';
+import { screen } from '@testing-library/react-native';
+import { button, press } from '../../../test/app/controls';
+import { renderMeeting } from '../../../test/app/meeting';
+import { goOffline } from '../../../test/app/render';
 
 const PLACE = 'GET /visits/:id/queue-place';
 
@@ -46,8 +47,7 @@ test('promises no refund where a partner was to pay', async () => {
 
 test('says that the place is kept while offline', async () => {
   const { server } = await renderWaitingRoom();
-  server.reachable = false;
-  await act(async () => reportReachable(false));
+  await goOffline(server);
   expect(screen.getByText('You keep your place while you are offline.')).toBeVisible();
   expect(await button('Leave the queue')).toBeDisabled();
 });

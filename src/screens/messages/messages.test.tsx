@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { press, typeInto } from '../../../test/app/controls';
 import { sqlite } from '../../../test/app/device';
 import { inMinutes, onePage, refusal, renderScreen, USERS } from '../../../test/app/render';
 import { useUser } from '../../hooks/useUser';
@@ -28,7 +29,9 @@ const REPLY = {
   sentAt: inMinutes(-5),
 };
 
-beforeAll(() => void (AppState.currentState = 'active'));
+beforeAll(() => {
+  AppState.currentState = 'active';
+});
 
 const withOutbox = (Screen) =>
   function WithOutbox(props) {
@@ -44,9 +47,6 @@ const openThread = (replies = {}) =>
     replies: { 'GET /threads/:id': THREAD, 'GET /threads/:id/messages': onePage(REPLY), ...replies },
   });
 
-const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
-const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
-
 test('the list counts unread messages and opens their thread', async () => {
   const { route } = await renderScreen(MessagesScreen, { replies: { 'GET /threads': onePage(THREAD) } });
   await fireEventAsync.press(await screen.findByText('1 unread'));
@@ -55,11 +55,11 @@ test('the list counts unread messages and opens their thread', async () => {
 
 test('a new thread needs a subject, and can be written offline', async () => {
   const { route } = await renderScreen(withOutbox(NewThreadScreen), { offline: true });
-  await type('Message', 'It itches.');
+  await typeInto('Message', 'It itches.');
   await press('Send');
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 
-  await type('Subject', ' Rash ');
+  await typeInto('Subject', ' Rash ');
   await press('Send');
   await waitFor(() => expect(route().name).toBe('Thread'));
   expect(JSON.parse(await userStorage(USERS.patient.id).getItem('outbox'))).toMatchObject([
@@ -77,7 +77,7 @@ test('a thread names who replied, and marks the reply read', async () => {
 
 test('a refused message says why, and is deleted only after a question', async () => {
   const { server } = await openThread({ [SEND]: refusal('too_large') });
-  await type('Message', 'Two weeks.');
+  await typeInto('Message', 'Two weeks.');
   await press('Send');
   expect(await screen.findByText(/too much to send at once/)).toBeOnTheScreen();
 
@@ -91,11 +91,11 @@ test('a refused message says why, and is deleted only after a question', async (
 
 test('a message that is too long, or that the device cannot store, stays in the field', async () => {
   const { server } = await openThread();
-  await type('Message', 'a'.repeat(2001));
+  await typeInto('Message', 'a'.repeat(2001));
   await press('Send');
   expect(screen.getByText('2001/2000')).toBeOnTheScreen();
 
-  await type('Message', 'Two weeks.');
+  await typeInto('Message', 'Two weeks.');
   jest.spyOn(sqlite, 'setItem').mockRejectedValueOnce(new Error('The disk is full.'));
   await press('Send');
   expect(await screen.findByText(/couldn't store the message/)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { press } from '../../../test/app/controls';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { press, typeInto } from '../../../test/app/controls';
 import { disk, keychain } from '../../../test/app/device';
 import { refusal, renderScreen, USERS } from '../../../test/app/render';
 import { renderApp } from '../../../test/app/renderApp';
@@ -8,18 +8,17 @@ import { ProfileScreen } from './ProfileScreen';
 
 const SAVE = 'PUT /me/profile';
 const saved = ({ body }) => ({ ...USERS.patient, ...body });
-const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 test('a new patient must save a valid e-mail address before Home', async () => {
   const server = await renderApp({ user: { email: null }, replies: { [SAVE]: saved } });
   expect(await screen.findByDisplayValue('19009900-0001')).toHaveProp('readOnly', true);
-  await type('E-mail', 'alva@');
+  await typeInto('E-mail', 'alva@');
   await press('Save and continue');
   await waitFor(() => expect(screen.getByLabelText('E-mail')).toHaveProp('aria-invalid', true));
   expect(server.calls(SAVE)).toEqual([]);
 
-  await type('E-mail', ' Alva@Example.com ');
-  await type(/^Phone/, '070-174 06 05');
+  await typeInto('E-mail', ' Alva@Example.com ');
+  await typeInto(/^Phone/, '070-174 06 05');
   await press('Save and continue');
   expect(await screen.findByText('No upcoming visits')).toBeOnTheScreen();
   expect(server.calls(SAVE)[0].body).toEqual({
@@ -31,13 +30,13 @@ test('a new patient must save a valid e-mail address before Home', async () => {
 
 test('a refused save keeps what was typed, and a good one says so', async () => {
   const { server } = await renderScreen(ProfileScreen, { replies: { [SAVE]: refusal('agreement_invalid') } });
-  await type(/^Agreement code/, 'wrong-1');
+  await typeInto(/^Agreement code/, 'wrong-1');
   await press('Save');
   expect(await screen.findByText(/That code isn't valid/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('wrong-1')).toBeOnTheScreen();
 
   server.replies[SAVE] = saved;
-  await type(/^Agreement code/, 'right-1');
+  await typeInto(/^Agreement code/, 'right-1');
   await press('Save');
   expect(await screen.findByText('Your details are saved.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('RIGHT1')).toBeOnTheScreen();

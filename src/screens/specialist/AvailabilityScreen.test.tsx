@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { press, typeInto } from '../../../test/app/controls';
 import { inMinutes, refusal, renderScreen } from '../../../test/app/render';
 import { AvailabilityScreen } from './AvailabilityScreen';
 
@@ -8,8 +9,6 @@ const open = (replies, more = {}) =>
     replies: { 'GET /availability': [], ...replies },
     ...more,
   });
-const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
-const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
 
 test('only a free slot that lies ahead can be removed, and a refusal is shown', async () => {
   const slot = (status, minutes) => ({ id: `${status}${minutes}`, status, start: inMinutes(minutes) });
@@ -27,12 +26,12 @@ test('only a free slot that lies ahead can be removed, and a refusal is shown', 
 test('a range is checked, then added to the chosen day, and what was left out is told', async () => {
   const { server } = await open({ 'POST /availability': { added: 8, skipped: 1 } });
   await press('Next week');
-  await type('From', '9');
-  await type('Until', '8');
+  await typeInto('From', '9');
+  await typeInto('Until', '8');
   await press('Add slots');
   await screen.findByText('End at least 20 minutes after the start.');
 
-  await type('Until', '12.00');
+  await typeInto('Until', '12.00');
   await press('Add slots');
 
   await screen.findByText(/^8 slots added. 1 was left out/);

@@ -1,6 +1,6 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { button, press, UNDER_WAY } from '../../../test/app/meeting';
-import { inMinutes, refusal, renderScreen, sampleVisit } from '../../../test/app/render';
+import { screen, waitFor } from '@testing-library/react-native';
+import { button, press } from '../../../test/app/controls';
+import { inMinutes, refusal, renderScreen, sampleVisit, UNDER_WAY } from '../../../test/app/render';
 import { createScriptedRoom } from '../../../test/app/scriptedRoom';
 import { useCallIntents } from '../../store/callIntent';
 import { MyDayScreen } from './MyDayScreen';
@@ -33,8 +33,6 @@ const renderDay = (visits, replies = {}, devices = {}) =>
     role: 'specialist',
     replies: { 'GET /my-day': visits, 'GET /drop-in/queue': [], ...replies },
   });
-
-const choose = async (name) => fireEventAsync.press(await screen.findByRole('radio', { name }));
 
 test.each([
   [{ scheduledAt: inMinutes(60) }, 'Booked'],
@@ -74,14 +72,14 @@ test('an open call comes first, and holds back every other', async () => {
     'Bo',
   ]);
 
-  await choose('Drop-in queue (1)');
+  await press('Drop-in queue (1)', 'radio');
   expect(await button('Take next')).toBeDisabled();
 });
 
 test('shows other days, and says when one is empty', async () => {
   await renderDay(({ query }) => (query.day === '2027-02-03' ? [dayVisit('Alva')] : []));
   await screen.findByText('No visits this day');
-  await choose('Wednesday 3 February');
+  await press('Wednesday 3 February', 'radio');
   expect(await screen.findByText('Alva')).toBeVisible();
 });
 
@@ -90,7 +88,7 @@ test('Take next says when a colleague was quicker, and otherwise leads into the 
     ...QUEUE,
     'POST /drop-in/take-next': refusal('queue_empty'),
   });
-  await choose('Drop-in queue (1)');
+  await press('Drop-in queue (1)', 'radio');
   await press('Take next');
   await screen.findByText(/Nobody is waiting right now/);
 
@@ -101,7 +99,7 @@ test('Take next says when a colleague was quicker, and otherwise leads into the 
 
 test('Take next takes nobody while the microphone is denied', async () => {
   const { server } = await renderDay([], QUEUE, { microphone: 'denied' });
-  await choose('Drop-in queue (1)');
+  await press('Drop-in queue (1)', 'radio');
   await press('Take next');
 
   await button('Check again');

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { button, press } from '../../../test/app/controls';
 import { disk } from '../../../test/app/device';
-import { button, press, RECORD, UNDER_WAY } from '../../../test/app/meeting';
-import { renderScreen, sampleVisit } from '../../../test/app/render';
+import { RECORD, renderScreen, sampleVisit, UNDER_WAY } from '../../../test/app/render';
 import { VisitCloseScreen } from './VisitCloseScreen';
 
 const CLOSE = 'POST /visits/:id/close';

@@ -1,4 +1,5 @@
 import { onePage, preparePhone, refusal, USERS } from '../../../test/app/render';
+import { pass } from '../../../test/app/time';
 import { reportReachable } from '../../store/connection';
 import { beginSession, endSession } from '../../store/session';
 import { createQueryClient } from '../queries/client';
@@ -13,7 +14,6 @@ const ACCEPTED = { threadId: THREAD.id, attachmentUrls: [] };
 let server;
 let stop;
 
-const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const write = (body, thread = THREAD, photos = []) =>
   queueMessage(USERS.patient.id, thread, { body, photos });
 const sent = () => server.calls(SEND).map(({ body }) => body.body);

@@ -1,9 +1,9 @@
 import { emailLog } from '../../server/src/db/schema/mail';
 import { REASON } from '../support/clinic';
-import { openPaymentPage, reachLastStep, reasonField, shown, standing } from './support/booking';
-import { button } from './support/call';
+import { openPaymentPage, reachLastStep, reasonField, standing } from './support/booking';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { pressByKeyboard, tabTo, typeByKeyboard } from './support/keyboard';
+import { button, radio, shown } from './support/locators';
 import { openAs } from './support/signIn';
 
 test('a patient chooses specialist and time, and pays after five taps @acceptance-02', async ({
@@ -66,7 +66,7 @@ test('choices outlast going back, a reload and a time that was just taken', asyn
 
   await button(page, /^Dermatology/).click();
   await button(page, /^Ingrid Holm/).click();
-  await page.getByRole('radio', { name: 'Friday 5 February' }).press('Space');
+  await radio(page, 'Friday 5 February').press('Space');
   await button(page, '11:00').click();
   await expect(reasonField(page)).toBeVisible();
   await page.reload();
@@ -96,8 +96,8 @@ test('choices outlast going back, a reload and a time that was just taken', asyn
 
 test('an agreement code bills the partner, with no card step @acceptance-12', async ({ page, clinic }) => {
   await clinic.agreement();
-  await reachLastStep(page, clinic);
-  await page.getByRole('radio', { name: 'Agreement' }).click();
+  await reachLastStep(clinic, page);
+  await radio(page, 'Agreement').click();
 
   await page.getByLabel('Agreement code').fill('guess');
   await button(page, 'Check the code').click();

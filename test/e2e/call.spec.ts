@@ -1,8 +1,8 @@
 import { RING_SECONDS, SECOND_MS } from '@hemstund/contract';
 import { readyVisit } from '../support/meeting';
-import { shown } from './support/booking';
-import { button, meetingPath, startLiveCall } from './support/call';
+import { meetingPath, startLiveCall } from './support/call';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 import {
   expectDevicesReleased,
   expectLiveMedia,

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { button, standByForCall, startLiveCall } from './support/call';
+import { standByForCall, startLiveCall } from './support/call';
 import { createCallNetwork } from './support/callNetwork';
 import { test as base, expect, expectAccessible } from './support/fixtures';
+import { button } from './support/locators';
 import {
   expectDevicesReleased,
   expectFrames,

@@ -4,9 +4,8 @@ import { emailLog } from '../../server/src/db/schema/mail';
 import { charges } from '../../server/src/db/schema/money';
 import { readyVisit } from '../support/meeting';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, radio, tab } from './support/locators';
 import { openAs } from './support/signIn';
-
-const press = (page, name) => page.getByRole('button', { name }).click();
 
 test(
   'a coordinator marks a no-show 15 minutes after the start',
@@ -17,16 +16,16 @@ test(
     await clinic.pass(HOUR_MS + 10 * MINUTE_MS);
 
     await openAs(page, await clinic.coordinator());
-    await expect(page.getByRole('button', { name: /Alva Berg/ })).toBeVisible();
+    await expect(button(page, /Alva Berg/)).toBeVisible();
     await expectAccessible(page);
-    await press(page, /Alva Berg/);
-    await expect(page.getByRole('button', { name: 'Mark as no-show' })).toBeDisabled();
+    await button(page, /Alva Berg/).click();
+    await expect(button(page, 'Mark as no-show')).toBeDisabled();
     await expectAccessible(page);
 
     await clinic.pass(5 * MINUTE_MS);
     await page.reload();
-    await press(page, 'Mark as no-show');
-    await press(page, 'Yes, mark it');
+    await button(page, 'Mark as no-show').click();
+    await button(page, 'Yes, mark it').click();
 
     await expect(page.getByText('Missed visit fee')).toBeVisible();
     await expect(page.getByText('350 SEK, paid by card')).toBeVisible();
@@ -47,15 +46,15 @@ test(
     await expect(patientsPhone.getByText('No upcoming visits')).toBeVisible();
 
     await openAs(page, await clinic.coordinator());
-    await page.getByRole('tab', { name: 'Book' }).click();
+    await tab(page, 'Book').click();
     await page.getByLabel('Personal ID number').fill('900803 2386');
     await expectAccessible(page);
-    await press(page, 'Find patient');
-    await press(page, /^Dermatology/);
-    await press(page, /Ingrid Holm/);
-    await press(page, '10:20');
+    await button(page, 'Find patient').click();
+    await button(page, /^Dermatology/).click();
+    await button(page, /Ingrid Holm/).click();
+    await button(page, '10:20').click();
     await expectAccessible(page);
-    await press(page, 'Book and send instructions');
+    await button(page, 'Book and send instructions').click();
 
     await expect(page.getByText('350 SEK, not yet paid')).toBeVisible();
     await expect(patientsPhone.getByText('Ingrid Holm')).toBeVisible();
@@ -74,7 +73,7 @@ test('booking the follow-up that a specialist asked for closes its task', async 
   await clinic.slot(specialist, '2027-02-15T13:00+01:00');
   await page.setViewportSize({ width: 1280, height: 800 });
   await openAs(page, await clinic.coordinator());
-  await page.getByRole('radio', { name: 'Tasks' }).click();
+  await radio(page, 'Tasks').click();
   await expect(page.getByText('No open tasks')).toBeVisible();
 
   await specialist.call('POST /visits/:id/close', {
@@ -83,9 +82,9 @@ test('booking the follow-up that a specialist asked for closes its task', async 
   });
   await expect(page.getByText('Follow-up needed')).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'Book the follow-up');
-  await press(page, '13:00');
-  await press(page, 'Book and send instructions');
+  await button(page, 'Book the follow-up').click();
+  await button(page, '13:00').click();
+  await button(page, 'Book and send instructions').click();
 
   await expect(page.getByText('No open tasks')).toBeVisible();
   expect((await patient.call('GET /visits', { query: { when: 'upcoming' } })).items).toMatchObject([

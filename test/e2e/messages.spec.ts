@@ -1,11 +1,11 @@
 import { PAGE_SIZE } from '@hemstund/contract';
 import { messages, photos } from '../../server/src/db/schema/messages';
 import { picture, startThread, SUBJECT, write } from '../support/threads';
-import { button } from './support/call';
+import { controlApi } from './support/apiNetwork';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field, radio, tab } from './support/locators';
 import { openAs } from './support/signIn';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const photoFile = async (image, format) => ({
   name: `photo.${format}`,
   mimeType: `image/${format}`,
@@ -23,20 +23,15 @@ async function send(page, text) {
   await expect(field(page, 'Message')).toHaveValue('');
 }
 
-/** The app itself still loads, as one that is installed does. */
-const blockApi = (page) =>
-  page.route('**', (route) =>
-    route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
-  );
-
 test(
   'a message written offline is pending, survives a restart, and is delivered and answered',
   { tag: '@acceptance-09' },
   async ({ clinic, page, newPhone }) => {
+    const api = await controlApi(page);
     await openAs(page, await clinic.patient(), '/app/messages');
     await expect(page.getByText('No messages yet')).toBeVisible();
     await expect(page.getByText('Staff reply during clinic hours.')).toBeVisible();
-    await blockApi(page);
+    await api.cut();
 
     await button(page, 'New message').click();
     await field(page, 'Subject').fill(SUBJECT);
@@ -58,7 +53,7 @@ test(
     await expect(page.getByText('In an emergency, call 112').last()).toBeInViewport({ ratio: 1 });
     expect(await clinic.db.$count(messages)).toBe(0);
 
-    await page.unrouteAll();
+    await api.mend();
     await expect(page.getByText(/^You · 09:/)).toHaveCount(2);
     expect(await clinic.db.select().from(messages).orderBy(messages.sentAt)).toMatchObject([
       { body: 'It itches at night.' },
@@ -69,14 +64,14 @@ test(
 
     const desk = await newPhone();
     await openAs(desk, await clinic.coordinator());
-    await desk.getByRole('radio', { name: 'Inbox 2' }).click();
+    await radio(desk, 'Inbox 2').click();
     await button(desk, /Alva Berg.*Rash on my arm.*2 unread/).click();
     await button(desk, 'Open photo 1').click();
     await expect(desk.getByAltText('Photo 1')).toHaveJSProperty('naturalWidth', 2000);
     await button(desk, 'Close').click();
     await send(desk, 'A dermatologist should see this.');
 
-    await expect(page.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
+    await expect(tab(page, 'Messages, 1 unread')).toBeVisible();
     await expectAccessible(page);
     await button(page, /Rash on my arm.*1 unread/).click();
     await send(desk, 'Shall I book a time?');
@@ -109,7 +104,7 @@ test('a long thread opens at its end, reaches back to its start, and keeps a hal
 
   await field(page, 'Message').fill('Half a thou');
   await button(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Messages' }).click();
+  await tab(page, 'Messages').click();
   await button(page, new RegExp(SUBJECT)).click();
   await expect(field(page, 'Message')).toHaveValue('Half a thou');
 });

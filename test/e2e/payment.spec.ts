@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@hemstund/contract';
 import { REASON } from '../support/clinic';
 import { placeOf, specialistOnDuty } from '../support/dropIn';
-import { openPaymentPage, reachLastStep, reasonField, shown, standing } from './support/booking';
-import { button } from './support/call';
+import { openPaymentPage, reachLastStep, reasonField, standing } from './support/booking';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, radio, shown } from './support/locators';
 import { openAs } from './support/signIn';
 
 const PAID_ONCE = { visits: ['scheduled'], slots: ['booked'], keptSek: 350 };
@@ -12,7 +12,7 @@ test('ten minutes without paying free the slot, as does giving it up @acceptance
   page,
   clinic,
 }) => {
-  await reachLastStep(page, clinic);
+  await reachLastStep(clinic, page);
   await (await openPaymentPage(page)).close();
   await expect(page.getByRole('timer', { name: /^9:\d\d left to pay/ })).toBeVisible();
 
@@ -30,7 +30,7 @@ test('ten minutes without paying free the slot, as does giving it up @acceptance
 });
 
 test('a declined card is followed by a good one', async ({ page, clinic }) => {
-  await reachLastStep(page, clinic);
+  await reachLastStep(clinic, page);
   await button(await openPaymentPage(page), 'Decline the card').click();
   await expect(page.getByRole('alert')).toContainText('The card was declined');
   await expectAccessible(page);
@@ -42,7 +42,7 @@ test('a declined card is followed by a good one', async ({ page, clinic }) => {
 
 test('after a restart Home offers Finish payment, which needs no callback', async ({ page, clinic }) => {
   clinic.standIns.gateway.setFaults({ callbacks: 0 });
-  await reachLastStep(page, clinic);
+  await reachLastStep(clinic, page);
   await (await openPaymentPage(page)).close();
 
   await page.goto('/');
@@ -57,7 +57,7 @@ test('a connection lost while booking, and again while paying, costs once', asyn
   context,
   clinic,
 }) => {
-  await reachLastStep(page, clinic);
+  await reachLastStep(clinic, page);
 
   // The server takes the booking, but its reply never arrives.
   const loseReply = async (route) => {
@@ -89,7 +89,7 @@ test('drop-in opens with a specialist on duty, and paying leads to the queue', a
   await expect(shown(page, 'Drop-in is closed')).toBeVisible();
 
   await specialistOnDuty(clinic);
-  await expect(page.getByRole('radio', { name: 'Dermatology About 15 min wait' })).toBeChecked();
+  await expect(radio(page, 'Dermatology About 15 min wait')).toBeChecked();
   await reasonField(page).fill(REASON);
   await expectAccessible(page);
   await button(await openPaymentPage(page), 'Pay 350 SEK').click();

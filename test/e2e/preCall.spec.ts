@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@hemstund/contract';
-import { shown } from './support/booking';
-import { button, meetingPath } from './support/call';
+import { meetingPath } from './support/call';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 import {
   expectDevicesReleased,
   expectFrames,

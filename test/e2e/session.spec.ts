@@ -5,16 +5,13 @@ import { startSession } from '../../server/src/sessions/sessions';
 import { REASON } from '../support/clinic';
 import { specialistOnDuty } from '../support/dropIn';
 import { controlApi } from './support/apiNetwork';
-import { shown } from './support/booking';
-import { button } from './support/call';
 import { expect, test } from './support/fixtures';
+import { button, heading, shown, tab } from './support/locators';
 import { openAs, signInAs } from './support/signIn';
 
-const heading = (page, name) => page.getByRole('heading', { name });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const savedOnDevice = async (page) => JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
-async function openWithVisit(clinic, page, endsAtMs?) {
+async function openWithSavedVisit(clinic, page, endsAtMs?) {
   const patient = await clinic.patient();
   const visit = await clinic.book(patient, await clinic.specialist());
   const api = await controlApi(page);
@@ -29,7 +26,7 @@ test('the server ends an idle session, and Back does not reopen it', async ({ cl
   await openAs(page, { token: await startSession(clinic.db, patient.id, clinic.clock.now()) });
   await expect(heading(page, 'Hello, Alva')).toBeVisible();
 
-  await openTab(page, 'Messages');
+  await tab(page, 'Messages').click();
   await reported;
   await clinic.pass(31 * MINUTE_MS);
   await expect(page.getByText('signed out after 30 minutes of inactivity')).toBeVisible();
@@ -55,14 +52,29 @@ test('drop-in duty keeps an untouched session alive past 30 minutes', async ({ c
   await expect(heading(page, 'My day')).toBeVisible();
 });
 
+test('duty keeps the session alive on a screen that does not show it', async ({ clinic, page }) => {
+  await page.clock.install();
+  const dutyIsKnown = page.waitForResponse('**/drop-in/duty');
+  await openAs(page, await specialistOnDuty(clinic), '/app/privacy');
+  await dutyIsKnown;
+
+  const attends = page.waitForResponse(
+    (reply) => reply.url().endsWith('/auth/activity') && reply.request().postDataJSON().attending,
+  );
+  await clinic.pass(2 * MINUTE_MS);
+  await page.clock.fastForward(2 * MINUTE_MS);
+
+  expect((await attends).ok()).toBe(true);
+});
+
 test('the app locks itself offline, and the next person sees nothing of the last', async ({
   clinic,
   page,
 }) => {
   await clinic.patient({ personalNumber: TEST_LOGINS.secondPatient.personalNumber });
   await page.clock.install();
-  const { api } = await openWithVisit(clinic, page, clinic.clock.in(30 * MINUTE_MS).getTime());
-  await openTab(page, 'My visits');
+  const { api } = await openWithSavedVisit(clinic, page, clinic.clock.in(30 * MINUTE_MS).getTime());
+  await tab(page, 'My visits').click();
   await api.cut();
   await page.clock.fastForward(32 * MINUTE_MS);
   await expect(page.getByText('signed out after 30 minutes of inactivity')).toBeVisible();
@@ -76,8 +88,8 @@ test('the app locks itself offline, and the next person sees nothing of the last
 });
 
 test('signing out ends the session and wipes the device', async ({ clinic, page }) => {
-  const { patient } = await openWithVisit(clinic, page);
-  await openTab(page, 'Profile');
+  const { patient } = await openWithSavedVisit(clinic, page);
+  await tab(page, 'Profile').click();
   await button(page, 'Sign out').click();
   await expect(page.getByText('You are signed out.')).toBeVisible();
   await expect.poll(() => savedOnDevice(page)).not.toContain(patient.id);
@@ -87,7 +99,7 @@ test('signing out ends the session and wipes the device', async ({ clinic, page 
 });
 
 test('a cold start without the server shows the saved visits, then catches up', async ({ clinic, page }) => {
-  const { patient, visit, api } = await openWithVisit(clinic, page);
+  const { patient, visit, api } = await openWithSavedVisit(clinic, page);
   await page.goto(`/app/visit/${visit.id}`);
   await expect(page.getByText(REASON)).toBeVisible();
   expect(await savedOnDevice(page)).not.toContain(REASON);
@@ -97,10 +109,10 @@ test('a cold start without the server shows the saved visits, then catches up', 
   await expect(shown(page, "You're offline")).toBeVisible();
   await expect(shown(page, 'Last updated Mon 1 Feb at 09:0')).toBeVisible();
   await expect(shown(page, 'Ingrid Holm')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Book/ })).toBeDisabled();
-  await expect(page.getByRole('button', { name: /^Drop-in/ })).toBeDisabled();
-  await openTab(page, 'My visits');
-  await page.getByRole('button', { name: 'Ingrid Holm' }).click();
+  await expect(button(page, /^Book/)).toBeDisabled();
+  await expect(button(page, /^Drop-in/)).toBeDisabled();
+  await tab(page, 'My visits').click();
+  await button(page, /^Ingrid Holm/).click();
   await expect(shown(page, '350 SEK, paid by card')).toBeVisible();
   await expect(button(page, 'Cancel visit')).toBeDisabled();
 
@@ -111,7 +123,7 @@ test('a cold start without the server shows the saved visits, then catches up', 
 });
 
 test('a slow server shows the saved visits and a spinner', async ({ clinic, page }) => {
-  const { api } = await openWithVisit(clinic, page);
+  const { api } = await openWithSavedVisit(clinic, page);
   const spinner = page.getByRole('progressbar', { name: 'Updating' });
   api.slow();
   await page.reload();
@@ -125,9 +137,9 @@ test('back, forward and reload keep the place, and a foreign address leads home'
   clinic,
   page,
 }) => {
-  const { visit } = await openWithVisit(clinic, page);
-  await openTab(page, 'My visits');
-  await page.getByRole('button', { name: 'Ingrid Holm' }).click();
+  const { visit } = await openWithSavedVisit(clinic, page);
+  await tab(page, 'My visits').click();
+  await button(page, /^Ingrid Holm/).click();
   await expect(page).toHaveURL(`/app/visit/${visit.id}`);
   await page.reload();
   await expect(heading(page, 'Your visit')).toBeVisible();

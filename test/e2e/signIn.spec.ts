@@ -1,8 +1,8 @@
 import { SIGN_IN_TIMEOUT_MS } from '@hemstund/contract';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { sessions, users } from '../../server/src/db/schema/people';
-import { button } from './support/call';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field, heading, radio, tab } from './support/locators';
 import { answerEid, saveFirstProfile, signInAs } from './support/signIn';
 
 test('a new patient signs in, saves an e-mail and has no upcoming visits @acceptance-01', async ({
@@ -14,11 +14,11 @@ test('a new patient signs in, saves an e-mail and has no upcoming visits @accept
   await expectAccessible(page);
   await signInAs(page, TEST_LOGINS.newPatient);
 
-  const personalNumber = page.getByRole('textbox', { name: 'Personal ID number' });
+  const personalNumber = field(page, 'Personal ID number');
   await expect(personalNumber).toHaveValue('20020823-2397');
   await expect(personalNumber).not.toBeEditable();
   await saveFirstProfile(page, 'hugo@');
-  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveAttribute('aria-invalid', 'true');
+  await expect(field(page, 'E-mail')).toHaveAttribute('aria-invalid', 'true');
   await expectAccessible(page);
 
   await saveFirstProfile(page, ' Hugo@Example.com');
@@ -30,9 +30,9 @@ test('a new patient signs in, saves an e-mail and has no upcoming visits @accept
 
   // Back would lead to Welcome, which is not for someone who is signed in.
   await page.goBack();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tab(page, 'Profile').click();
   await expectAccessible(page);
-  await page.getByRole('radio', { name: 'Svenska' }).click();
+  await radio(page, 'Svenska').click();
   await expect.poll(() => clinic.db.select().from(users)).toMatchObject([{ language: 'sv' }]);
   await page.reload();
   await expect(button(page, 'Logga ut')).toBeVisible();
@@ -86,10 +86,10 @@ test("a mail's link opens its visit after a QR sign-in that meets a reload and a
   const { qrData } = await (await page.waitForResponse('**/auth/eid/qr')).json();
   clinic.standIns.bankId.approve(qrData, TEST_LOGINS.patient);
 
-  await expect(page.getByRole('heading', { name: 'Your visit' })).toBeVisible();
+  await expect(heading(page, 'Your visit')).toBeVisible();
   await expect(page).toHaveURL(link);
   await button(page, 'Back').click();
-  await expect(page.getByRole('heading', { name: 'Hello, Elin' })).toBeVisible();
+  await expect(heading(page, 'Hello, Elin')).toBeVisible();
 });
 
 test('terms, privacy and contact can be read before signing in, by keyboard', async ({ page }) => {

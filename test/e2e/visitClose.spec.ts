@@ -1,10 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { sessions, users } from '../../server/src/db/schema/people';
-import { eq } from 'drizzle-orm';
 import { answeredCall } from '../support/meeting';
-import { shown } from './support/booking';
-import { button } from './support/call';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field, shown } from './support/locators';
 import { openAs, signInAs } from './support/signIn';
 
 const NOTE = 'Eczema on the <b>left</b> arm.\nSee again in two weeks.';
@@ -13,7 +12,7 @@ test('the note outlasts a lost connection, a reload and an expired session', asy
   const { specialist, patient, byId } = await answeredCall(clinic);
   const { personalNumber } = TEST_LOGINS.specialist;
   await clinic.db.update(users).set({ personalNumber }).where(eq(users.id, specialist.id));
-  const note = page.getByRole('textbox', { name: 'Note' });
+  const note = field(page, 'Note');
   await openAs(page, specialist);
 
   await button(page, /^Close visit/).click();

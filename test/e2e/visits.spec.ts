@@ -1,11 +1,11 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hemstund/contract';
 import { REASON } from '../support/clinic';
-import { openPaymentPage, shown, standing } from './support/booking';
-import { button } from './support/call';
+import { openPaymentPage, standing } from './support/booking';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, radio, shown } from './support/locators';
 import { openAs } from './support/signIn';
 
-async function openWithVisit(page, clinic, startsInMs, path?) {
+async function openWithVisit(clinic, page, startsInMs, path?) {
   const patient = await clinic.patient();
   const visit = await clinic.book(patient, await clinic.specialist(), clinic.clock.in(startsInMs));
   await openAs(page, patient, path);
@@ -13,7 +13,7 @@ async function openWithVisit(page, clinic, startsInMs, path?) {
 }
 
 test('cancelling 48 hours ahead refunds the charge @acceptance-04', async ({ page, clinic }) => {
-  await openWithVisit(page, clinic, 48 * HOUR_MS, '/app/visits');
+  await openWithVisit(clinic, page, 48 * HOUR_MS, '/app/visits');
   await expect(button(page, /^Ingrid Holm.*Booked/)).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Ingrid Holm/).click();
@@ -28,12 +28,12 @@ test('cancelling 48 hours ahead refunds the charge @acceptance-04', async ({ pag
 
   await button(page, 'Back').click();
   await expect(shown(page, 'No upcoming visits')).toBeVisible();
-  await page.getByRole('radio', { name: 'Past' }).click();
+  await radio(page, 'Past').click();
   await expect(button(page, /^Ingrid Holm.*Cancelled/)).toBeVisible();
 });
 
 test('cancelling 12 hours ahead warns of the fee and keeps it @acceptance-05', async ({ page, clinic }) => {
-  await openWithVisit(page, clinic, 12 * HOUR_MS);
+  await openWithVisit(clinic, page, 12 * HOUR_MS);
   await button(page, /^Ingrid Holm/).click();
   await button(page, 'Cancel visit').click();
   await expect(page.getByRole('dialog')).toContainText('the fee of 350 SEK will still apply');
@@ -46,7 +46,7 @@ test('cancelling 12 hours ahead warns of the fee and keeps it @acceptance-05', a
 });
 
 test('Go to meeting opens 10 minutes before the start @acceptance-06', async ({ page, clinic }) => {
-  const visit = await openWithVisit(page, clinic, 20 * MINUTE_MS);
+  const visit = await openWithVisit(clinic, page, 20 * MINUTE_MS);
   await expect(page.getByRole('timer', { name: 'Starts in 20 min' })).toBeVisible();
   await expect(button(page, 'Go to meeting')).toBeDisabled();
   await expectAccessible(page);

@@ -1,9 +1,9 @@
 import { REASON } from '../support/clinic';
 import { specialistOnDuty, waitingPatient } from '../support/dropIn';
 import { keptOre } from '../support/visits';
-import { shown } from './support/booking';
-import { button, meetingPath } from './support/call';
+import { meetingPath } from './support/call';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, radio, shown } from './support/locators';
 import { expectDevicesReleased, expectLiveMedia, watchMedia } from './support/media';
 import { openAs } from './support/signIn';
 
@@ -26,7 +26,7 @@ test('Take next brings the first patient into the call, and the second moves up 
   await expect(shown(second, 'About 30 minutes')).toBeVisible();
   await expect(shown(second, 'call 112')).toBeVisible();
   await expect(first.getByRole('img', { name: 'Your camera' })).toBeVisible();
-  await page.getByRole('radio', { name: 'Drop-in queue (2)' }).click();
+  await radio(page, 'Drop-in queue (2)').click();
   await Promise.all([expectAccessible(second), expectAccessible(page)]);
 
   await button(page, 'Take next').click();

@@ -2,10 +2,10 @@ import { MINUTE_MS } from '@hemstund/contract';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { visits } from '../../server/src/db/schema/visits';
 import { REASON } from '../support/clinic';
-import { reasonField, shown, standing } from './support/booking';
-import { button } from './support/call';
+import { reasonField, standing } from './support/booking';
 import { expect, test } from './support/fixtures';
 import { pressByKeyboard, typeByKeyboard } from './support/keyboard';
+import { button, field, shown } from './support/locators';
 import { expectDevicesReleased, expectLiveMedia, watchMedia } from './support/media';
 import { signInAs } from './support/signIn';
 
@@ -30,7 +30,7 @@ test('a new patient signs in, books, pays and meets the specialist, by keyboard 
 
   await test.step('sign in and save a profile', async () => {
     await Promise.all([pressInPopUp('Sign in with e-ID', /^Hugo Wikander/), signInAs(laptop, specialist)]);
-    await typeByKeyboard(page.getByRole('textbox', { name: 'E-mail' }), 'hugo@example.com');
+    await typeByKeyboard(field(page, 'E-mail'), 'hugo@example.com');
     await press('Save and continue');
   });
 
@@ -63,7 +63,7 @@ test('a new patient signs in, books, pays and meets the specialist, by keyboard 
 
   await test.step('close the visit and read the note', async () => {
     await button(laptop, 'Close visit').click();
-    await laptop.getByRole('textbox', { name: 'Note' }).fill(NOTE);
+    await field(laptop, 'Note').fill(NOTE);
     await button(laptop, 'Save and close visit').click();
     await expect(shown(page, 'Thank you for your visit')).toBeVisible();
     await press('See the visit');

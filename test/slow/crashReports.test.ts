@@ -1,13 +1,12 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { promisify } from 'node:util';
 import { chromium } from '@playwright/test';
 import { expect, onTestFinished, test } from 'vitest';
 import { LAUNCH_OPTIONS, PHONE } from '../e2e/support/browser';
 import { openAs } from '../e2e/support/signIn';
+import { buildWebApp } from '../e2e/support/webBuild';
 import { REASON, startClinic } from '../support/clinic';
 import { startThread } from '../support/threads';
 
@@ -16,16 +15,6 @@ const SENTRY_HOST = 'sentry.localhost';
 const WEB_ROOT = resolve('.expo/web-with-crash-reports');
 const MESSAGE = 'The eczema has spread.';
 
-async function buildWithCrashReports() {
-  const env = {
-    ...process.env,
-    NODE_ENV: 'production',
-    EXPO_NO_DOTENV: '1',
-    EXPO_PUBLIC_SENTRY_DSN: `http://key@${SENTRY_HOST}/1`,
-  };
-  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/buildWeb.ts', WEB_ROOT], { env });
-}
-
 async function catchReports() {
   const requests = [];
   const server = createServer(async (request, response) => {
@@ -33,7 +22,9 @@ async function catchReports() {
     response.writeHead(200, { 'access-control-allow-origin': '*' }).end('{}');
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close());
+  onTestFinished(() => {
+    server.close();
+  });
   return { requests, port: server.address().port };
 }
 
@@ -45,7 +36,7 @@ async function openPhone(baseURL, sentryPort) {
 }
 
 test('a crash is reported with its place in the code, and with no reason, message or personal number', async () => {
-  await buildWithCrashReports();
+  await buildWebApp(WEB_ROOT, { EXPO_PUBLIC_SENTRY_DSN: `http://key@${SENTRY_HOST}/1` });
   const clinic = await startClinic({
     settings: { webRoot: WEB_ROOT, crashReportOrigin: `http://${SENTRY_HOST}` },
   });

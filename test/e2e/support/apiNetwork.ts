@@ -8,7 +8,8 @@ export async function controlApi(page: Page) {
 
   await page.route('**/*', (route) => {
     if (state === 'up' || route.request().resourceType() !== 'fetch') return route.continue();
-    return state === 'cut' ? route.abort() : void held.push(route);
+    if (state === 'cut') return route.abort();
+    held.push(route);
   });
   await page.routeWebSocket('**/socket', (socket) => {
     if (state === 'cut') return socket.close();
@@ -17,7 +18,9 @@ export async function controlApi(page: Page) {
   });
 
   return {
-    slow: () => void (state = 'slow'),
+    slow() {
+      state = 'slow';
+    },
     async cut() {
       state = 'cut';
       await Promise.all(sockets.splice(0).map((socket) => socket.close()));

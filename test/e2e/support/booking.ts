@@ -2,13 +2,10 @@ import type { Page } from '@playwright/test';
 import { slots, visits } from '../../../server/src/db/schema/visits';
 import { REASON } from '../../support/clinic';
 import { keptOre } from '../../support/visits';
-import { button } from './call';
+import { button, field } from './locators';
 import { openAs } from './signIn';
 
-export const reasonField = (page: Page) => page.getByRole('textbox', { name: 'Reason for the visit' });
-
-/** Text on the screen in front. Those behind it stay in the document. */
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+export const reasonField = (page: Page) => field(page, 'Reason for the visit');
 
 /** Taps a button that leads to the payment page, and answers with that page. */
 export async function openPaymentPage(page: Page, name = 'Confirm and pay 350 SEK') {
@@ -17,7 +14,7 @@ export async function openPaymentPage(page: Page, name = 'Confirm and pay 350 SE
 }
 
 /** A patient on the last booking step, with the clinic's one slot chosen and a reason typed. */
-export async function reachLastStep(page: Page, clinic) {
+export async function reachLastStep(clinic, page: Page) {
   const patient = await clinic.patient();
   const specialist = await clinic.specialist();
   const slot = await clinic.slot(specialist, '2027-02-04T09:00:00Z');

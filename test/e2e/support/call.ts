@@ -1,10 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import type { Clinic } from '../../support/clinic';
 import { readyVisit } from '../../support/meeting';
+import { button, shown } from './locators';
 import { expectLiveMedia, watchMedia } from './media';
 import { openAs } from './signIn';
-
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 export const meetingPath = ({ id }) => `/app/meeting/${id}`;
 
@@ -17,7 +16,7 @@ export async function standByForCall(clinic: Clinic, patientPage: Page, speciali
     openAs(specialistPage, visit.specialist, meetingPath(visit)),
   ]);
   await expect(patientPage.getByText('Waiting for your specialist to call')).toBeVisible();
-  await expect(specialistPage.getByText('Here now').filter({ visible: true })).toBeVisible();
+  await expect(shown(specialistPage, 'Here now')).toBeVisible();
   return visit;
 }
 

@@ -1,8 +1,8 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import type { Page } from '@playwright/test';
+import { LOOPBACK } from '../../../dev/network';
 
-const LOOPBACK = '127.0.0.1';
 const LOOPBACK_CANDIDATE = /^(candidate:\S+ 1 udp \d+ 127\.0\.0\.1 )(\d+)( .*)$/;
 
 /**
@@ -11,16 +11,16 @@ const LOOPBACK_CANDIDATE = /^(candidate:\S+ 1 udp \d+ 127\.0\.0\.1 )(\d+)( .*)$/
  */
 export function createCallNetwork() {
   /** By a browser's own UDP port: the line it is on, and the socket that the other side knows it by. */
-  const doubles = new Map();
+  const proxies = new Map();
 
-  async function addDouble(port, line) {
+  async function addProxy(port, line) {
     const socket = createSocket('udp4').bind(0, LOOPBACK);
     socket.on('message', (packet, from) => {
-      const sender = doubles.get(from.port);
+      const sender = proxies.get(from.port);
       if (sender?.line.passes('out') && line.passes('in')) sender.socket.send(packet, port, LOOPBACK);
     });
-    doubles.get(port)?.socket.close();
-    doubles.set(port, { socket, line });
+    proxies.get(port)?.socket.close();
+    proxies.set(port, { socket, line });
     await once(socket.unref(), 'listening');
     return socket.address().port;
   }
@@ -32,7 +32,7 @@ export function createCallNetwork() {
     if (signal?.candidate) {
       const [, before, port, after] = LOOPBACK_CANDIDATE.exec(signal.candidate) ?? [];
       if (!port) return null;
-      signal.candidate = before + (await addDouble(Number(port), line)) + after;
+      signal.candidate = before + (await addProxy(Number(port), line)) + after;
     }
     return JSON.stringify(message);
   }
@@ -52,8 +52,8 @@ export function createCallNetwork() {
   }
 
   function close() {
-    for (const { socket } of doubles.values()) socket.close();
-    doubles.clear();
+    for (const { socket } of proxies.values()) socket.close();
+    proxies.clear();
   }
 
   return { plugIn, close };
@@ -71,9 +71,13 @@ function createLine() {
       socket = opened;
       return !socketsBlocked;
     },
-    cutMedia: () => void (dropEvery = { in: 1, out: 1 }),
+    cutMedia() {
+      dropEvery = { in: 1, out: 1 };
+    },
     /** Drops every nth packet on its way to this page; 1 drops them all. */
-    dropIncoming: (nth: number) => void (dropEvery.in = nth),
+    dropIncoming(nth: number) {
+      dropEvery.in = nth;
+    },
     async cutSocket() {
       socketsBlocked = true;
       await socket.close();

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { button, field } from './locators';
 
 /**
  * Opens the app already signed in as one of the clinic's people. Like their session on the server,
@@ -16,17 +17,17 @@ export async function openAs(page: Page, person, path = '/', endsAtMs = Number.M
 }
 
 /** From Welcome: starts a sign-in on this device, and presses a button in the stand-in for the e-ID app. */
-export async function answerEid(page: Page, button: string) {
+export async function answerEid(page: Page, answer: string) {
   const opening = page.context().waitForEvent('page');
-  await page.getByRole('button', { name: 'Sign in with e-ID' }).click();
+  await button(page, 'Sign in with e-ID').click();
   const eidApp = await opening;
-  await eidApp.getByRole('button', { name: button }).click({ noWaitAfter: true });
+  await button(eidApp, new RegExp(`^${answer}`)).click({ noWaitAfter: true });
 }
 
 /** Signs in through the screens as one of the test logins. */
 export const signInAs = (page: Page, { givenName, surname }) => answerEid(page, `${givenName} ${surname}`);
 
 export async function saveFirstProfile(page: Page, email: string) {
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await page.getByRole('button', { name: 'Save and continue' }).click();
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Save and continue').click();
 }

@@ -1,11 +1,10 @@
 import { canJoin, DAY_MS, HOUR_MS, MINUTE_MS } from '@hemstund/contract';
 import { eq, gt, max } from 'drizzle-orm';
 import { expect } from 'vitest';
+import { cancel, listVisits, reread, startCall } from '../../test/support/visits';
 import { prepareSampleClinic, resetSampleClinic } from '.';
 import { users } from '../../server/src/db/schema/people';
 import { slots, visits } from '../../server/src/db/schema/visits';
-import { startSession } from '../../server/src/sessions/sessions';
-import { createClient } from '../../test/support/client';
 import { test } from '../../test/support/clinicTest';
 import { startStandIns } from '../standIns';
 import { TEST_LOGINS } from '../testLogins';
@@ -13,52 +12,41 @@ import { remindOfPayments } from './payments';
 
 const start = ({ db, clock }) => prepareSampleClinic(db, clock.now());
 
-async function signedIn({ db, clock, url }, { personalNumber }) {
+async function signedIn({ db, newSession }, { personalNumber }) {
   const [user] = await db.select().from(users).where(eq(users.personalNumber, personalNumber));
-  return user && { ...user, ...createClient(url, await startSession(db, user.id, clock.now())) };
+  return user && { ...user, ...(await newSession(user)) };
 }
 
 async function joinableVisits(clinic) {
   const patient = await signedIn(clinic, TEST_LOGINS.patient);
-  const { items } = await patient.call('GET /visits', { query: { when: 'upcoming' } });
-  return items.filter((visit) => canJoin(visit, clinic.clock.now()));
+  const upcoming = await listVisits(patient, 'upcoming');
+  return upcoming.filter((visit) => canJoin(visit, clinic.clock.now()));
 }
 
-async function call(clinic, { id }) {
-  const specialist = await signedIn(clinic, TEST_LOGINS.specialist);
-  await (await signedIn(clinic, TEST_LOGINS.patient)).call('POST /visits/:id/ready', { params: { id } });
-  await specialist.call('POST /visits/:id/call', { params: { id } });
+async function call(clinic, visit) {
+  const patient = await signedIn(clinic, TEST_LOGINS.patient);
+  await startCall(patient, await signedIn(clinic, TEST_LOGINS.specialist), visit);
 }
 
 test('every start leaves a visit that can be joined, however the last one ended', async ({ clinic }) => {
-  const endings = [
-    undefined,
-    'completed',
-    'completed',
-    'no_show',
-    undefined,
-    'late_cancelled',
-    undefined,
-    undefined,
-  ];
-  const waitsMs = [
-    0,
-    0,
-    MINUTE_MS,
-    7 * MINUTE_MS,
-    26 * MINUTE_MS,
-    14 * HOUR_MS + 20 * MINUTE_MS,
-    54 * DAY_MS,
-    0,
+  const rounds = [
+    { waitMs: 0 },
+    { status: 'completed', waitMs: 0 },
+    { status: 'completed', waitMs: MINUTE_MS },
+    { status: 'no_show', waitMs: 7 * MINUTE_MS },
+    { waitMs: 26 * MINUTE_MS },
+    { status: 'late_cancelled', waitMs: 14 * HOUR_MS + 20 * MINUTE_MS },
+    { waitMs: 54 * DAY_MS },
+    { waitMs: 0 },
   ];
 
-  for (const [index, status] of endings.entries()) {
+  for (const { status, waitMs } of rounds) {
     await start(clinic);
     const [visit, ...others] = await joinableVisits(clinic);
     expect(others).toEqual([]);
     await call(clinic, visit);
     if (status) await clinic.db.update(visits).set({ status }).where(eq(visits.id, visit.id));
-    clinic.clock.advance(waitsMs[index]);
+    clinic.clock.advance(waitMs);
   }
 });
 
@@ -120,7 +108,7 @@ test('a visit paid before a restart can be refunded after it', async ({ clinic, 
   Object.assign(clinic.server.context, restarted.clients);
   await remindOfPayments(restarted.gateway, clinic.server.context);
 
-  await patient.call('POST /visits/:id/cancel', { params: { id }, body: {} });
+  await cancel(patient, { id });
   await clinic.settle();
-  expect(await patient.call('GET /visits/:id', { params: { id } })).toMatchObject({ refund: 'done' });
+  expect(await reread(patient, { id })).toMatchObject({ refund: 'done' });
 });

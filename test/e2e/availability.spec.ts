@@ -1,5 +1,5 @@
-import { REASON } from '../support/clinic';
 import { visitOf, waitingPatient } from '../support/dropIn';
+import { hold } from '../support/visits';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, heading, radio } from './support/locators';
 import { openAs } from './support/signIn';
@@ -22,10 +22,7 @@ test('a specialist publishes slots, removes one, and sees another being booked',
     params: specialist,
     query: { from: '2027-02-01' },
   });
-  await clinic.pay(
-    patient,
-    await patient.call('POST /visits', { body: { slotId: slots[1].id, reason: REASON } }),
-  );
+  await clinic.pay(patient, await hold(patient, slots[1]));
   await expect(page.getByRole('listitem')).toHaveText([/09:00Free/, '09:40Booked', /13:30Free/]);
   await expectAccessible(page);
 });

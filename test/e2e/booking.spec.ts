@@ -1,5 +1,6 @@
 import { emailLog } from '../../server/src/db/schema/mail';
 import { REASON } from '../support/clinic';
+import { hold } from '../support/visits';
 import { openPaymentPage, reachLastStep, reasonField, standing } from './support/booking';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { pressByKeyboard, tabTo, typeByKeyboard } from './support/keyboard';
@@ -78,7 +79,7 @@ test('choices outlast going back, a reload and a time that was just taken', asyn
   // The rival books while our request is on its way.
   const rival = await clinic.patient();
   await page.route('/visits', async (route) => {
-    await rival.call('POST /visits', { body: { slotId: wanted.id, reason: REASON } });
+    await hold(rival, wanted);
     await route.continue();
   });
   await button(page, 'Confirm and pay 350 SEK').click();

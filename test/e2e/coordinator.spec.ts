@@ -3,6 +3,7 @@ import { isNull } from 'drizzle-orm';
 import { emailLog } from '../../server/src/db/schema/mail';
 import { charges } from '../../server/src/db/schema/money';
 import { readyVisit } from '../support/meeting';
+import { closeWithNote, listVisits } from '../support/visits';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, radio, tab } from './support/locators';
 import { openAs } from './support/signIn';
@@ -68,7 +69,7 @@ test(
 );
 
 test('booking the follow-up that a specialist asked for closes its task', async ({ clinic, page }) => {
-  const { byId, call, patient, specialist } = await readyVisit(clinic);
+  const { id, call, patient, specialist } = await readyVisit(clinic);
   await call();
   await clinic.slot(specialist, '2027-02-15T13:00+01:00');
   await page.setViewportSize({ width: 1280, height: 800 });
@@ -76,10 +77,7 @@ test('booking the follow-up that a specialist asked for closes its task', async 
   await radio(page, 'Tasks').click();
   await expect(page.getByText('No open tasks')).toBeVisible();
 
-  await specialist.call('POST /visits/:id/close', {
-    ...byId,
-    body: { note: 'See again in two weeks.', followUpRequested: true },
-  });
+  await closeWithNote(specialist, { id }, { followUpRequested: true });
   await expect(page.getByText('Follow-up needed')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Book the follow-up').click();
@@ -87,7 +85,7 @@ test('booking the follow-up that a specialist asked for closes its task', async 
   await button(page, 'Book and send instructions').click();
 
   await expect(page.getByText('No open tasks')).toBeVisible();
-  expect((await patient.call('GET /visits', { query: { when: 'upcoming' } })).items).toMatchObject([
+  expect(await listVisits(patient, 'upcoming')).toMatchObject([
     { kind: 'follow_up', status: 'scheduled', scheduledAt: '2027-02-15T12:00:00.000Z' },
   ]);
 });

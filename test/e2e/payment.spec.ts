@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@hemstund/contract';
 import { REASON } from '../support/clinic';
 import { placeOf, specialistOnDuty } from '../support/dropIn';
+import { listVisits } from '../support/visits';
 import { openPaymentPage, reachLastStep, reasonField, standing } from './support/booking';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, radio, shown } from './support/locators';
@@ -95,6 +96,6 @@ test('drop-in opens with a specialist on duty, and paying leads to the queue', a
   await button(await openPaymentPage(page), 'Pay 350 SEK').click();
 
   await expect(page).toHaveURL(/\/app\/meeting\//);
-  const [visit] = (await patient.call('GET /visits', { query: { when: 'upcoming' } })).items;
+  const [visit] = await listVisits(patient, 'upcoming');
   expect(await placeOf({ ...patient, visit })).toEqual({ position: 1, waitMinutes: 15 });
 });

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@hemstund/contract';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { sessions } from '../../server/src/db/schema/people';
-import { startSession } from '../../server/src/sessions/sessions';
 import { REASON } from '../support/clinic';
 import { specialistOnDuty } from '../support/dropIn';
+import { cancel } from '../support/visits';
 import { controlApi } from './support/apiNetwork';
 import { expect, test } from './support/fixtures';
 import { button, heading, shown, tab } from './support/locators';
@@ -23,7 +23,7 @@ async function openWithSavedVisit(clinic, page, endsAtMs?) {
 test('the server ends an idle session, and Back does not reopen it', async ({ clinic, page }) => {
   const patient = await clinic.patient();
   const reported = page.waitForResponse('**/auth/activity');
-  await openAs(page, { token: await startSession(clinic.db, patient.id, clinic.clock.now()) });
+  await openAs(page, await clinic.newSession(patient));
   await expect(heading(page, 'Hello, Alva')).toBeVisible();
 
   await tab(page, 'Messages').click();
@@ -36,11 +36,11 @@ test('the server ends an idle session, and Back does not reopen it', async ({ cl
 
 test('drop-in duty keeps an untouched session alive past 30 minutes', async ({ clinic, page }) => {
   const specialist = await specialistOnDuty(clinic);
-  const token = await startSession(clinic.db, specialist.id, clinic.clock.now());
+  const session = await clinic.newSession(specialist);
   await page.clock.install();
   const dutyKnown = page.waitForResponse('**/drop-in/duty');
   const opened = page.waitForResponse('**/auth/activity');
-  await openAs(page, { token }, '/', clinic.clock.in(30 * MINUTE_MS).getTime());
+  await openAs(page, session, '/', clinic.clock.in(30 * MINUTE_MS).getTime());
   await Promise.all([dutyKnown, opened]);
 
   for (const minutes of [20, 20]) {
@@ -116,7 +116,7 @@ test('a cold start without the server shows the saved visits, then catches up', 
   await expect(shown(page, '350 SEK, paid by card')).toBeVisible();
   await expect(button(page, 'Cancel visit')).toBeDisabled();
 
-  await patient.call('POST /visits/:id/cancel', { params: { id: visit.id }, body: {} });
+  await cancel(patient, visit);
   await api.mend();
   await expect(shown(page, 'cancelled at your request')).toBeVisible();
   await expect(page.getByText("You're offline")).toHaveCount(0);

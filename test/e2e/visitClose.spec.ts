@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { sessions, users } from '../../server/src/db/schema/people';
 import { answeredCall } from '../support/meeting';
+import { listTasks } from '../support/visits';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
 import { openAs, signInAs } from './support/signIn';
@@ -37,5 +38,5 @@ test('the note outlasts a lost connection, a reload and an expired session', asy
   await expect(shown(page, 'The visit is closed.')).toBeVisible();
   expect(await patient.call('GET /visits/:id/record', byId)).toMatchObject({ note: NOTE });
   const coordinator = await clinic.coordinator();
-  expect((await coordinator.call('GET /tasks')).items).toMatchObject([{ kind: 'follow_up' }]);
+  expect(await listTasks(coordinator)).toMatchObject([{ kind: 'follow_up' }]);
 });

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hemstund/contract';
 import { REASON } from '../support/clinic';
+import { bookFor } from '../support/visits';
 import { openPaymentPage, standing } from './support/booking';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, radio, shown } from './support/locators';
@@ -63,10 +64,7 @@ test('a visit that staff booked is paid with Pay now', async ({ page, clinic }) 
   const patient = await clinic.patient();
   const coordinator = await clinic.coordinator();
   const slot = await clinic.slot(await clinic.specialist());
-  const visit = await coordinator.call('POST /patients/:id/visits', {
-    params: patient,
-    body: { kind: 'follow_up', slotId: slot.id },
-  });
+  const visit = await bookFor(coordinator, patient, slot, { kind: 'follow_up' });
 
   await openAs(page, patient, `/app/visit/${visit.id}`);
   await expect(shown(page, '350 SEK, not yet paid')).toBeVisible();

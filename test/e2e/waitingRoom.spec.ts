@@ -1,6 +1,6 @@
 import { REASON } from '../support/clinic';
 import { specialistOnDuty, waitingPatient } from '../support/dropIn';
-import { keptOre } from '../support/visits';
+import { keptOre, PRICE_ORE } from '../support/visits';
 import { meetingPath } from './support/call';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, radio, shown } from './support/locators';
@@ -36,7 +36,7 @@ test('Take next brings the first patient into the call, and the second moves up 
   await button(second, 'Yes, leave').click();
   await expect(shown(second, '350 SEK refunded')).toBeVisible();
   await expectDevicesReleased(second);
-  expect(keptOre(clinic).sort()).toEqual([0, 35_000]);
+  expect(keptOre(clinic).sort()).toEqual([0, PRICE_ORE]);
 
   await expectLiveMedia(first, page);
   await button(page, 'Reason').click();

@@ -1,18 +1,19 @@
 import { DAY_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { eventually, test } from '../support/clusterTest';
-import { dropInRequest, setDuty } from '../support/dropIn';
+import { rowsOf } from '../support/database';
+import { dropInRequest, startDuty } from '../support/dropIn';
 import { roomDevice } from '../support/meeting';
 import { startThread, write } from '../support/threads';
 import {
   cancel,
+  closeWithNote,
   hold,
   keptOre,
   mailSubjects,
   openPage,
   PRICE_ORE,
   reread,
-  rowsOf,
   scene,
 } from '../support/visits';
 
@@ -40,7 +41,7 @@ test('people on different servers hold a queue, a call and a thread, also after 
   await write(coordinator, threadId, 'Drop-in is open now.');
   expect(await home.next('thread.changed')).toMatchObject({ threadId });
 
-  await setDuty(specialist, true);
+  await startDuty(specialist);
   const visit = await clinic.pay(patient, await patient.call('POST /drop-in/visits', dropInRequest()));
   await clinic.pay(nextInLine, await nextInLine.call('POST /drop-in/visits', dropInRequest()));
   expect(await nextsPhone.next('queue.position')).toMatchObject({ position: 2, waitMinutes: 30 });
@@ -69,10 +70,7 @@ test('people on different servers hold a queue, a call and a thread, also after 
   const samePhone = await roomDevice(patient.via(other), visit.id, phone.seatKey);
   expect(await samePhone.enter({ resume: true })).toMatchObject({ calling: true, otherPresent: true });
   await negotiateWith(samePhone);
-  await specialist.call('POST /visits/:id/close', {
-    params: visit,
-    body: { note: 'Eczema.', followUpRequested: false },
-  });
+  await closeWithNote(specialist, visit);
   expect(await samePhone.next('call.ended')).toMatchObject({ cause: 'completed' });
   expect(await specialist.call('GET /drop-in/queue')).toMatchObject([{ position: 1 }]);
 });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { eventually, test } from '../support/clusterTest';
+import { rowsOf } from '../support/database';
 import { startThread } from '../support/threads';
 import {
   bookFor,
@@ -11,7 +12,6 @@ import {
   openPage,
   PRICE_ORE,
   reread,
-  rowsOf,
   scene,
 } from '../support/visits';
 

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { eventually, test } from '../support/clusterTest';
-import { opening } from '../support/threads';
-import { cancel, hold, openPage, PRICE_ORE, rowsOf, scene } from '../support/visits';
+import { rowsOf } from '../support/database';
+import { threadRequest } from '../support/threads';
+import { cancel, checkPayment, hold, openPage, PRICE_ORE, scene } from '../support/visits';
 
 const PATIENTS = 40;
 const REPLIES_BETWEEN_CUTS = 10;
@@ -27,13 +28,13 @@ test('patients book, pay, write and cancel while connections are cut and a serve
 
   const stories = await Promise.all(
     scenes.map(async ({ patient, slot }, index) => {
-      const [message, cancels] = [opening(), index % 2 === 1];
+      const [message, cancels] = [threadRequest(), index % 2 === 1];
       const visit = await persist(patient, (client) => hold(client, slot));
       const page = await persist(patient, (client) => openPage(client, visit));
       await gateway.pay(page);
       await persist(patient, (client) => client.call('POST /threads', message));
       if (cancels) {
-        await persist(patient, (client) => client.call('POST /visits/:id/payment-check', { params: visit }));
+        await persist(patient, (client) => checkPayment(client, visit));
         await persist(patient, (client) => cancel(client, visit));
       }
       return { patient, visit, page, cancels };

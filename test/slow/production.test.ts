@@ -14,6 +14,7 @@ import { REASON } from '../support/clinic';
 import { createTestDatabase } from '../support/database';
 import { productionSettings } from '../support/production';
 import { freePort } from '../support/server';
+import { hold, reread } from '../support/visits';
 
 const LEFT_OUT = ['dev', 'test', 'dist', 'test-results', '.env', '.expo', '.git'];
 const PATIENTLY = { timeout: 120_000, interval: 200 };
@@ -107,7 +108,7 @@ test('on an empty database, an operator adds a specialist and a patient books an
   await patient.call('PUT /me/profile', { body: { email: 'elin@example.com' } });
   const [{ firstFree }, ...otherSpecialties] = await patient.call('GET /specialties');
   expect(otherSpecialties).toEqual([]);
-  const { id } = await patient.call('POST /visits', { body: { slotId: firstFree.id, reason: REASON } });
+  const { id } = await hold(patient, firstFree);
   const checkout = await patient.call('POST /visits/:id/checkout', {
     params: { id },
     body: { returnUrl: first.url },
@@ -115,7 +116,7 @@ test('on an empty database, an operator adds a specialist and a patient books an
   await standIns.gateway.pay(checkout.pageUrl);
 
   await expect
-    .poll(() => patient.call('GET /visits/:id', { params: { id } }), PATIENTLY)
+    .poll(() => reread(patient, { id }), PATIENTLY)
     .toMatchObject({ status: 'scheduled', charge: { status: 'paid', amountSek: 350 } });
   await expect.poll(() => standIns.mailbox.received('elin@example.com'), PATIENTLY).toHaveLength(1);
 

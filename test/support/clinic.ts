@@ -10,7 +10,7 @@ import { slots } from '../../server/src/db/schema/visits';
 import { createClient } from './client';
 import { createTestClock } from './clock';
 import { createTestDatabase } from './database';
-import { peopleOf } from './people';
+import { createPeople } from './people';
 import { startTestServer } from './server';
 
 export const REASON = 'An itchy rash on my left arm for two weeks.';
@@ -74,7 +74,7 @@ export async function startClinic({ now = undefined, live = false, settings = {}
     server,
     addServer,
     nobody: createClient(url),
-    ...peopleOf({ db, clock, url }),
+    ...createPeople({ db, clock, url }),
     slot,
     pay,
     settle,

@@ -1,11 +1,14 @@
 import { REASON } from './clinic';
+import { reread } from './visits';
 
-export const setDuty = (specialist, active, refundWaiting = false) =>
-  specialist.call('PUT /drop-in/duty', { body: { active, refundWaiting } });
+export const startDuty = (specialist) => specialist.call('PUT /drop-in/duty', { body: { active: true } });
+
+export const endDuty = (specialist, { refundWaiting = false } = {}) =>
+  specialist.call('PUT /drop-in/duty', { body: { active: false, refundWaiting } });
 
 export async function specialistOnDuty(clinic, given = {}) {
   const specialist = await clinic.specialist(given);
-  await setDuty(specialist, true);
+  await startDuty(specialist);
   return specialist;
 }
 
@@ -20,10 +23,7 @@ export async function waitingPatient(clinic, { specialty = 'dermatology', ...giv
   return { ...patient, visit: await clinic.pay(patient, hold) };
 }
 
-export const visitOf = (patient) => patient.call('GET /visits/:id', { params: patient.visit });
+export const visitOf = (patient) => reread(patient, patient.visit);
 
 export const placeOf = async (patient) =>
   (await patient.call('GET /visits/:id/queue-place', { params: patient.visit })).place;
-
-/** What the gateway has kept of each payment, in öre. */
-export const keptOre = (clinic) => clinic.standIns.gateway.books().map((payment) => payment.keptOre);

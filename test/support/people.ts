@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@hemstund/contract';
 import { sessions, specialists, users } from '../../server/src/db/schema/people';
-import { hashSecret } from '../../server/src/sessions/sessions';
+import { hashSecret, startSession } from '../../server/src/sessions/sessions';
 import { createClient } from './client';
 
 /** Makes people who are already signed in: each is their user row and a client in one. */
-export function peopleOf({ db, clock, url }) {
+export function createPeople({ db, clock, url }) {
   let count = 0;
 
   async function add(role, names, given) {
@@ -18,7 +18,7 @@ export function peopleOf({ db, clock, url }) {
       .values({ ...defaults, ...given, role, createdAt: clock.now() })
       .returning();
 
-    // Outlasts any time that a test lets pass. Tests of sessions themselves use `startSession`.
+    // Outlasts any time that a test lets pass. Tests of sessions themselves use `newSession`.
     const token = randomUUID();
     await db
       .insert(sessions)
@@ -35,6 +35,11 @@ export function peopleOf({ db, clock, url }) {
         .insert(specialists)
         .values({ userId: person.id, specialty, yearsExperience, certificateNumber: `S-${count}` });
       return person;
+    },
+    /** A client with a session as sign-in makes it, which ends after 30 idle minutes. */
+    async newSession({ id }) {
+      const token = await startSession(db, id, clock.now());
+      return { token, ...createClient(url, token) };
     },
   };
 }

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import type { Clinic } from './clinic';
-import { rowsOf } from './visits';
+import { rowsOf } from './database';
 
 const TABLES = ['slots', 'visits', 'charges', 'payments', 'pending_emails', 'tasks', 'queue_entries'];
 

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, vi } from 'vitest';
 import { TEST_LOGINS } from '../../../dev/testLogins';
-import { REASON } from '../../../test/support/clinic';
 import { test } from '../../../test/support/clinicTest';
+import { cancel, hold } from '../../../test/support/visits';
 import { users } from '../db/schema/people';
 import { adminCommand } from './command';
 
@@ -98,16 +98,13 @@ test("the export holds the Stockholm month's billed visits, and no formula", asy
   const specialist = await clinic.specialist();
   async function billed(start) {
     const slot = await clinic.slot(specialist, start);
-    return patient.call('POST /visits', { body: { slotId: slot.id, reason: REASON, agreementCode: code } });
+    return hold(patient, slot, { agreementCode: code });
   }
 
   const inMarch = await billed('2027-03-01T00:00:00+01:00');
   await billed('2027-02-28T23:40:00+01:00');
   await billed('2027-04-01T00:00:00+02:00');
-  await patient.call('POST /visits/:id/cancel', {
-    params: await billed('2027-03-10T10:00:00+01:00'),
-    body: {},
-  });
+  await cancel(patient, await billed('2027-03-10T10:00:00+01:00'));
   await clinic.book(patient, specialist, '2027-03-11T10:00:00+01:00');
 
   const command = `export --partner vera --month 2027-03 --file ${folder}/march.csv`;

@@ -1,19 +1,19 @@
 import { MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
-import { REASON } from '../../../test/support/clinic';
 import { test } from '../../../test/support/clinicTest';
+import { rowsOf } from '../../../test/support/database';
+import { dropInRequest } from '../../../test/support/dropIn';
 import { expectRefusal } from '../../../test/support/refusals';
 import {
-  bookingOf,
+  bookingRequest,
   cancel,
-  checkoutOf,
+  checkoutRequest,
   hold,
   keptOre,
   mailSubjects,
   openPage,
   PRICE_ORE,
   reread,
-  rowsOf,
   scene,
 } from '../../../test/support/visits';
 
@@ -31,7 +31,7 @@ test('a code, however it is typed, schedules the visit once and bills the partne
   expect(twin).toEqual(visit);
   expect(await rowsOf(clinic, 'slots')).toMatchObject([{ status: 'booked' }]);
   expect(mailSubjects(clinic)).toEqual(['Your video visit is booked']);
-  await expectRefusal(clinic, 'nothing_to_pay', patient, 'POST /visits/:id/checkout', checkoutOf(visit));
+  await expectRefusal(clinic, 'nothing_to_pay', patient, 'POST /visits/:id/checkout', checkoutRequest(visit));
 
   expect(await cancel(patient, visit)).toMatchObject({ charge: null, refund: null });
 });
@@ -47,7 +47,7 @@ test('an unknown, revoked or ended code books nothing', async ({ clinic }) => {
       'agreement_invalid',
       patient,
       'POST /visits',
-      bookingOf(slot, { agreementCode }),
+      bookingRequest(slot, { agreementCode }),
     );
   }
 });
@@ -83,8 +83,8 @@ test('a person gets ten wrong guesses in fifteen minutes, over all servers and r
   clinic.clock.advance(15 * MINUTE_MS - 1);
   for (const [key, input] of [
     ['POST /agreements/check', check(agreementCode)],
-    ['POST /visits', bookingOf(slot, { agreementCode })],
-    ['POST /drop-in/visits', { body: { specialty: 'dermatology', reason: REASON, agreementCode } }],
+    ['POST /visits', bookingRequest(slot, { agreementCode })],
+    ['POST /drop-in/visits', dropInRequest({ agreementCode })],
     ['PUT /me/profile', { body: { email: patient.email, agreementCode } }],
   ]) {
     await expectRefusal(clinic, 'too_many_requests', patient, key, input);

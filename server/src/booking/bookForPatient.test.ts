@@ -1,8 +1,18 @@
 import { DAY_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
+import { rowsOf } from '../../../test/support/database';
 import { expectRefusal } from '../../../test/support/refusals';
-import { bookFor, hold, keptOre, mailSubjects, PRICE_ORE, rowsOf, scene } from '../../../test/support/visits';
+import {
+  bookFor,
+  closeWithNote,
+  hold,
+  keptOre,
+  mailSubjects,
+  PRICE_ORE,
+  scene,
+  startCall,
+} from '../../../test/support/visits';
 import { agreements } from '../db/schema/agreements';
 
 test('a staff booking is scheduled at once, once, and the patient pays afterwards', async ({ clinic }) => {
@@ -46,12 +56,8 @@ test('staff can book only a patient with a profile, and only a free slot', async
 test('an unpaid visit is held and closed, and booking its follow-up closes the task', async ({ clinic }) => {
   const { patient, coordinator, specialist, slot } = await scene(clinic, clinic.clock.in(MINUTE_MS));
   const visit = await bookFor(coordinator, patient, slot);
-  await patient.call('POST /visits/:id/ready', { params: visit });
-  await specialist.call('POST /visits/:id/call', { params: visit });
-  await specialist.call('POST /visits/:id/close', {
-    params: visit,
-    body: { note: 'Eczema.', followUpRequested: true },
-  });
+  await startCall(patient, specialist, visit);
+  await closeWithNote(specialist, visit, { followUpRequested: true });
   expect(await clinic.pay(patient, visit)).toMatchObject({ status: 'completed', charge: { status: 'paid' } });
 
   const [task] = await rowsOf(clinic, 'tasks');

@@ -1,18 +1,19 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
+import { rowsOf } from '../../../test/support/database';
 import { expectRefusal } from '../../../test/support/refusals';
 import {
-  bookingOf,
+  bookingRequest,
   cancel,
-  checkoutOf,
+  checkoutRequest,
   hold,
   keptOre,
+  listVisits,
   mailSubjects,
   openPage,
   PRICE_ORE,
   reread,
-  rowsOf,
   scene,
 } from '../../../test/support/visits';
 
@@ -40,7 +41,7 @@ test('an unpaid hold ends after ten minutes, frees its slot, closes its page and
   expect(await openPage(patient, visit)).toBe(page);
 
   clinic.clock.advance(1);
-  await expectRefusal(clinic, 'hold_expired', patient, 'POST /visits/:id/checkout', checkoutOf(visit));
+  await expectRefusal(clinic, 'hold_expired', patient, 'POST /visits/:id/checkout', checkoutRequest(visit));
   await clinic.settle();
   expect(await reread(patient, visit)).toMatchObject({
     status: 'cancelled',
@@ -50,7 +51,7 @@ test('an unpaid hold ends after ten minutes, frees its slot, closes its page and
   expect(await rowsOf(clinic, 'slots')).toMatchObject([{ status: 'free' }]);
   expect(await gateway.pay(page)).toBe(false);
   expect(mailSubjects(clinic)).toEqual([]);
-  expect((await patient.call('GET /visits', { query: { when: 'past' } })).items).toEqual([]);
+  expect(await listVisits(patient, 'past')).toEqual([]);
 });
 
 test('asking for the same slot again resumes the hold without extending it', async ({ clinic }) => {
@@ -75,7 +76,7 @@ test('a new hold releases the old one, unless it is refused', async ({ clinic })
   const old = await hold(patient, slot);
   const page = await openPage(patient, old);
 
-  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingOf(taken));
+  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingRequest(taken));
 
   await hold(patient, sameTime);
   await clinic.settle();
@@ -101,16 +102,16 @@ test('a booking needs a profile, a reason, and a time at which the patient has n
   const [overlapping, adjoining] = [await at(20 * MINUTE_MS - 1), await at(20 * MINUTE_MS)];
   const newcomer = await clinic.patient({ email: null });
 
-  await expectRefusal(clinic, 'profile_missing', newcomer, 'POST /visits', bookingOf(slot));
+  await expectRefusal(clinic, 'profile_missing', newcomer, 'POST /visits', bookingRequest(slot));
   await expectRefusal(
     clinic,
     'invalid_input',
     patient,
     'POST /visits',
-    bookingOf(slot, { reason: ' A rash.  ' }),
+    bookingRequest(slot, { reason: ' A rash.  ' }),
   );
   await clinic.pay(patient, await hold(patient, slot, { reason: '🤒'.repeat(1000) }));
-  await expectRefusal(clinic, 'visit_overlaps', patient, 'POST /visits', bookingOf(overlapping));
+  await expectRefusal(clinic, 'visit_overlaps', patient, 'POST /visits', bookingRequest(overlapping));
   expect(await hold(patient, adjoining)).toMatchObject({ status: 'pending_payment' });
 });
 
@@ -126,7 +127,7 @@ test('the gateway is also asked before a lapsed hold goes to someone else', asyn
   const { patient, visit, slot } = await paidInSilence(clinic);
   clinic.clock.advance(HOLD_MS);
 
-  expect(await (await clinic.patient()).refusal('POST /visits', bookingOf(slot))).toBe('slot_taken');
+  expect(await (await clinic.patient()).refusal('POST /visits', bookingRequest(slot))).toBe('slot_taken');
   expect(await reread(patient, visit)).toMatchObject({ status: 'scheduled' });
 });
 
@@ -175,7 +176,7 @@ test('200 patients who race for one slot over two servers leave one visit and on
   const outcomes = await Promise.all(
     patients.map(async (patient, index) => {
       const client = patient.via(servers[index % 2]);
-      const reply = await (await client.send('POST /visits', bookingOf(slot))).json();
+      const reply = await (await client.send('POST /visits', bookingRequest(slot))).json();
       return reply.code ?? (await clinic.pay(patient, reply)).status;
     }),
   );

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
+import { idsOf } from '../../../test/support/lists';
 import { expectRefusal } from '../../../test/support/refusals';
-import { bookingOf, hold, scene } from '../../../test/support/visits';
+import { bookingRequest, hold, scene } from '../../../test/support/visits';
 
 const weekOf = (patient, specialist, from = '2027-02-01') =>
   patient.call('GET /specialists/:id/slots', { params: specialist, query: { from } });
 const specialistsOf = (patient, specialty) =>
   patient.call('GET /specialties/:specialty/specialists', { params: { specialty } });
-const idsOf = (rows) => rows.map(({ id }) => id);
 
 test('specialties and specialists show their next free time, soonest first', async ({ clinic }) => {
   const { patient, specialist, slot } = await scene(clinic);
@@ -60,7 +60,7 @@ test('a slot can be booked until it starts', async ({ clinic }) => {
 
   clinic.clock.advance(1);
   expect(await weekOf(patient, specialist)).toEqual({ slots: [], later: null });
-  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingOf(slot));
+  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingRequest(slot));
 });
 
 test('a held slot is on offer again the moment the hold lapses, with no sweep', async ({ clinic }) => {
@@ -69,7 +69,7 @@ test('a held slot is on offer again the moment the hold lapses, with no sweep', 
 
   clinic.clock.advance(10 * MINUTE_MS - 1);
   expect((await weekOf(patient, specialist)).slots).toEqual([]);
-  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingOf(slot));
+  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingRequest(slot));
 
   clinic.clock.advance(1);
   expect(idsOf((await weekOf(patient, specialist)).slots)).toEqual([slot.id]);
@@ -108,8 +108,8 @@ test('a deactivated specialist is neither offered nor bookable, and nor is an un
   expect(await specialistsOf(patient, 'dermatology')).toEqual([]);
   await expect(weekOf(patient, gone)).rejects.toThrow('not_found');
   expect(await patient.call('GET /slots/:id', { params: slot })).toMatchObject({ bookable: false });
-  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingOf(slot));
-  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingOf({ id: randomUUID() }));
+  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingRequest(slot));
+  await expectRefusal(clinic, 'slot_taken', patient, 'POST /visits', bookingRequest({ id: randomUUID() }));
 });
 
 test('a held time stays on offer to its holder alone', async ({ clinic }) => {

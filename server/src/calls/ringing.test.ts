@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
 import { answeredCall, readyVisit, roomDevice } from '../../../test/support/meeting';
+import { closeWithNote } from '../../../test/support/visits';
 import { roomSeats } from '../db/schema/calls';
 
 const RING_MS = 45_000;
@@ -109,7 +110,7 @@ test('an unanswered return leaves the visit open for its note, and is no missed 
 });
 
 test('a device that was cut off learns of the hang-up or the close that it missed', async ({ clinic }) => {
-  const { id, byId, patient, specialist, phone, laptop } = await answeredCall(clinic);
+  const { id, patient, specialist, phone, laptop } = await answeredCall(clinic);
   await phone.close();
   laptop.say('room.leave');
   await laptop.next('call.ended');
@@ -118,10 +119,7 @@ test('a device that was cut off learns of the hang-up or the close that it misse
   again.say('room.enter', { resume: true });
   expect(await again.next('call.ended')).toMatchObject({ cause: 'hung_up' });
 
-  await specialist.call('POST /visits/:id/close', {
-    ...byId,
-    body: { note: 'Eczema.', followUpRequested: false },
-  });
+  await closeWithNote(specialist, { id });
   expect(await again.next('call.ended')).toMatchObject({ cause: 'completed' });
   again.say('room.enter', { resume: false });
   expect(await again.next('call.ended')).toMatchObject({ cause: 'completed' });

@@ -4,16 +4,15 @@ import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
 import {
   dropInRequest,
-  keptOre,
+  endDuty,
   placeOf,
-  setDuty,
   specialistOnDuty,
   visitOf,
   waitingPatient,
 } from '../../../test/support/dropIn';
+import { keptOre, openPage } from '../../../test/support/visits';
 import { queueEntries } from '../db/schema/dropIn';
 import { specialists, users } from '../db/schema/people';
-import { startSession } from '../sessions/sessions';
 
 const TURN_OFF = { body: { active: false } };
 
@@ -37,7 +36,7 @@ test('the last one on duty is warned, and then those waiting are told and refund
   expect(await specialist.call('GET /drop-in/duty')).toEqual({ active: true });
   expect(await placeOf(patient)).toMatchObject({ position: 1 });
 
-  expect(await setDuty(specialist, false, true)).toEqual({ active: false });
+  expect(await endDuty(specialist, { refundWaiting: true })).toEqual({ active: false });
   expect(await socket.next('visit.changed')).toMatchObject({ visitId: patient.visit.id });
   await expectRefundedAsClosed(clinic, patient);
 });
@@ -48,7 +47,7 @@ test('the estimate follows colleagues who come and go', async ({ clinic }) => {
 
   const colleague = await specialistOnDuty(clinic);
   expect(await socket.next('queue.position')).toMatchObject({ position: 1, waitMinutes: 8 });
-  await setDuty(colleague, false);
+  await endDuty(colleague);
   expect(await socket.next('queue.position')).toMatchObject({ position: 1, waitMinutes: 15 });
 });
 
@@ -64,7 +63,7 @@ test('of the last two who leave at once, one is warned', async ({ clinic }) => {
 
 test('duty outlasts one session, and ends with the last', async ({ clinic }) => {
   const specialist = await specialistOnDuty(clinic);
-  await startSession(clinic.db, specialist.id, clinic.clock.now());
+  await clinic.newSession(specialist);
   const patient = await waitingPatient(clinic);
 
   await specialist.call('POST /auth/sign-out');
@@ -98,12 +97,9 @@ test('a payment that lands after closing is refunded', async ({ clinic }) => {
   const specialist = await specialistOnDuty(clinic);
   const patient = await clinic.patient();
   const visit = await patient.call('POST /drop-in/visits', dropInRequest());
-  const { pageUrl } = await patient.call('POST /visits/:id/checkout', {
-    params: visit,
-    body: { returnUrl: clinic.url },
-  });
+  const pageUrl = await openPage(patient, visit);
 
-  await setDuty(specialist, false);
+  await endDuty(specialist);
   await clinic.standIns.gateway.pay(pageUrl);
 
   await expectRefundedAsClosed(clinic, { ...patient, visit });

@@ -3,13 +3,13 @@ import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
 import {
   dropInRequest,
-  keptOre,
+  endDuty,
   placeOf,
-  setDuty,
   specialistOnDuty,
   visitOf,
   waitingPatient,
 } from '../../../test/support/dropIn';
+import { cancel, keptOre, PRICE_ORE } from '../../../test/support/visits';
 import { queueEntries } from '../db/schema/dropIn';
 import { visits } from '../db/schema/visits';
 
@@ -78,7 +78,7 @@ test('positions have no gap or double when many join and leave at once on two se
     Array.from({ length: 12 }, async (_, index) => {
       const patient = (await clinic.patient()).via(servers[index % 2]);
       const visit = await patient.call('POST /drop-in/visits', dropInRequest({ agreementCode: code }));
-      if (index % 3 === 0) await patient.call('POST /visits/:id/cancel', { params: visit, body: {} });
+      if (index % 3 === 0) await cancel(patient, visit);
     }),
   );
 
@@ -96,15 +96,15 @@ test('leaving, or being removed, refunds the payment and moves the others up', a
   ];
   const socket = await last.socket();
 
-  await coordinator.call('POST /visits/:id/cancel', { params: removed.visit, body: { forClinic: true } });
+  await cancel(coordinator, removed.visit, { forClinic: true });
   expect(await socket.next('queue.position')).toMatchObject({ position: 2, waitMinutes: 30 });
-  await leaver.call('POST /visits/:id/cancel', { params: leaver.visit, body: {} });
+  await cancel(leaver, leaver.visit);
   expect(await socket.next('queue.position')).toMatchObject({ visitId: last.visit.id, position: 1 });
 
   await clinic.settle();
   expect(await visitOf(leaver)).toMatchObject({ status: 'cancelled', refund: 'done' });
   expect(await visitOf(removed)).toMatchObject({ cancelCause: 'clinic', refund: 'done' });
-  expect(keptOre(clinic)).toEqual([0, 0, 35_000]);
+  expect(keptOre(clinic)).toEqual([0, 0, PRICE_ORE]);
 });
 
 test('a patient who loses the connection keeps their place', async ({ clinic }) => {
@@ -124,8 +124,8 @@ test('staff hear of every move, but other patients only of opening and closing',
   const [opener, colleague] = [await specialistOnDuty(clinic), await specialistOnDuty(clinic)];
   await waitingPatient(clinic);
   await opener.call('POST /drop-in/take-next');
-  await setDuty(opener, false);
-  await setDuty(colleague, false);
+  await endDuty(opener);
+  await endDuty(colleague);
 
   // Events keep their order, so all have arrived once the sockets have closed.
   await Promise.all([bystander, coordinator].map((person) => person.call('POST /auth/sign-out')));

@@ -2,14 +2,14 @@ import { MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { REASON } from '../../../test/support/clinic';
 import { test } from '../../../test/support/clinicTest';
-import { placeOf, setDuty, specialistOnDuty, visitOf, waitingPatient } from '../../../test/support/dropIn';
+import { endDuty, placeOf, specialistOnDuty, visitOf, waitingPatient } from '../../../test/support/dropIn';
+import { startCall } from '../../../test/support/visits';
 
 const TAKE_NEXT = 'POST /drop-in/take-next';
 
 async function startBookedCall(clinic, patient, specialist) {
-  const params = await clinic.book(patient, specialist, clinic.clock.in(MINUTE_MS));
-  await patient.call('POST /visits/:id/ready', { params });
-  await specialist.call('POST /visits/:id/call', { params });
+  const visit = await clinic.book(patient, specialist, clinic.clock.in(MINUTE_MS));
+  await startCall(patient, specialist, visit);
 }
 
 test('the first patient is called, and the second moves up', async ({ clinic }) => {
@@ -109,7 +109,7 @@ test('a patient who never answers can be marked a no-show 15 minutes after being
   const { visit } = await waitingPatient(clinic);
   await clinic.pass(30 * MINUTE_MS);
   await specialist.call(TAKE_NEXT);
-  await setDuty(specialist, false);
+  await endDuty(specialist);
 
   await clinic.pass(15 * MINUTE_MS - 1);
   expect(await coordinator.refusal('POST /visits/:id/no-show', { params: visit })).toBe('not_a_no_show');

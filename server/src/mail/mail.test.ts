@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { REASON } from '../../../test/support/clinic';
 import { test } from '../../../test/support/clinicTest';
+import { bookFor, cancel } from '../../../test/support/visits';
 import { emailLog, pendingEmails } from '../db/schema/mail';
 import { sendMail } from './send';
 
@@ -17,7 +18,7 @@ async function book(clinic, start, given?) {
     visit,
     mails,
     subjects: () => mails().map(({ subject }) => subject),
-    cancel: () => patient.call('POST /visits/:id/cancel', { params: visit, body: { acceptLateFee: true } }),
+    cancel: () => cancel(patient, visit, { acceptLateFee: true }),
   };
 }
 
@@ -106,8 +107,7 @@ test('staff bookings get instructions, and say who pays', async ({ clinic }) => 
   ]) {
     const patient = await clinic.patient({ agreementCode });
     const slot = await clinic.slot(await clinic.specialist());
-    const body = { slotId: slot.id, kind: 'follow_up', reason: REASON };
-    await coordinator.call('POST /patients/:id/visits', { params: patient, body });
+    await bookFor(coordinator, patient, slot, { kind: 'follow_up', reason: REASON });
     await clinic.settle();
 
     const [mail] = clinic.standIns.mailbox.received(patient.email);

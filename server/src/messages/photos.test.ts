@@ -2,7 +2,7 @@ import { PHOTO_MAX_BYTES } from '@hemstund/contract';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
-import { opening, picture, startThread } from '../../../test/support/threads';
+import { threadRequest, picture, startThread } from '../../../test/support/threads';
 import { photos, threads } from '../db/schema/messages';
 import { healthDataReads } from '../db/schema/people';
 import { cleanPhoto } from './photos';
@@ -40,7 +40,7 @@ test('photos are served in order to the patient and to coordinators, and to nobo
   const [patient, coordinator] = [await clinic.patient(), await clinic.coordinator()];
   const widths = [30, 10, 20];
   const uploads = await Promise.all(widths.map((width) => upload(picture(width).png())));
-  const request = opening({ body: '', photos: uploads });
+  const request = threadRequest({ body: '', photos: uploads });
   await patient.call('POST /threads', request);
   const { attachmentUrls } = await patient.call('POST /threads', request);
   expect(await clinic.db.$count(photos)).toBe(3);
@@ -76,7 +76,8 @@ test('three photos of the largest size fit in one message', async ({ clinic }) =
 test('a file that is no photo, or too large, is refused with the whole message', async ({ clinic }) => {
   const patient = await clinic.patient();
   const good = await upload(picture(600, 400).jpeg());
-  const refusalOf = (...files) => patient.refusal('POST /threads', opening({ photos: [good, ...files] }));
+  const refusalOf = (...files) =>
+    patient.refusal('POST /threads', threadRequest({ photos: [good, ...files] }));
 
   expect({
     empty: await refusalOf(''),

@@ -2,21 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
+import { rowsOf } from '../../../test/support/database';
 import { expectRefusal } from '../../../test/support/refusals';
 import {
   bookFor,
-  checkoutOf,
+  checkoutRequest,
+  checkPayment,
   hold,
   keptOre,
+  listVisits,
   mailSubjects,
   openPage,
   PRICE_ORE,
   reread,
-  rowsOf,
   scene,
 } from '../../../test/support/visits';
-
-const check = (patient, visit) => patient.call('POST /visits/:id/payment-check', { params: visit });
 
 async function atThePage(clinic) {
   const stage = await scene(clinic);
@@ -31,7 +31,7 @@ test('a payment books the slot, tells the app and mails once, however often it i
   const socket = await patient.socket();
   gateway.setFaults({ callbacks: 2 });
   await gateway.pay(page);
-  await Promise.all([clinic.settle(), check(patient, visit), check(patient, visit)]);
+  await Promise.all([clinic.settle(), checkPayment(patient, visit), checkPayment(patient, visit)]);
   await clinic.settle();
 
   const [checkout] = gateway.books();
@@ -42,7 +42,7 @@ test('a payment books the slot, tells the app and mails once, however often it i
     { amount_sek: 350, reason: 'visit', status: 'paid', provider_ref: checkout.reference },
   ]);
   expect(mailSubjects(clinic)).toEqual(['Your video visit is booked']);
-  await expectRefusal(clinic, 'nothing_to_pay', patient, 'POST /visits/:id/checkout', checkoutOf(visit));
+  await expectRefusal(clinic, 'nothing_to_pay', patient, 'POST /visits/:id/checkout', checkoutRequest(visit));
 });
 
 test('a callback or a return to the app proves nothing', async ({ clinic }) => {
@@ -52,7 +52,7 @@ test('a callback or a return to the app proves nothing', async ({ clinic }) => {
   }
   await clinic.settle();
 
-  expect(await check(patient, visit)).toEqual(visit);
+  expect(await checkPayment(patient, visit)).toEqual(visit);
   expect(clinic.server.logs).toEqual([]);
 });
 
@@ -69,7 +69,7 @@ test('a declined card keeps the hold and the page for another card', async ({ cl
   const { patient, visit, page, gateway } = await atThePage(clinic);
   await gateway.decline(page);
 
-  expect(await check(patient, visit)).toMatchObject({
+  expect(await checkPayment(patient, visit)).toMatchObject({
     status: 'pending_payment',
     charge: { status: 'failed' },
   });
@@ -82,7 +82,9 @@ test('outages, lost replies and double taps open one checkout between them', asy
   const visit = await hold(patient, slot);
   for (const api of ['down', 'losesReplies'] as const) {
     gateway.setFaults({ api });
-    expect(await patient.refusal('POST /visits/:id/checkout', checkoutOf(visit))).toBe('payment_unavailable');
+    expect(await patient.refusal('POST /visits/:id/checkout', checkoutRequest(visit))).toBe(
+      'payment_unavailable',
+    );
     expect(await patient.refusal('POST /visits/:id/payment-check', { params: visit })).toBe(
       'payment_unavailable',
     );
@@ -98,7 +100,7 @@ test('reopening a page that was paid meanwhile books the visit and opens no othe
   const { patient, visit, page, gateway } = await atThePage(clinic);
   await gateway.pay(page);
 
-  expect(await patient.refusal('POST /visits/:id/checkout', checkoutOf(visit))).toBe('nothing_to_pay');
+  expect(await patient.refusal('POST /visits/:id/checkout', checkoutRequest(visit))).toBe('nothing_to_pay');
   expect(await reread(patient, visit)).toMatchObject({ status: 'scheduled' });
   expect(keptOre(clinic)).toEqual([PRICE_ORE]);
 });
@@ -140,7 +142,7 @@ test('money that comes weeks after expiry, with no callback, goes back and is sh
   await clinic.pass(DAY_MS);
 
   expect(keptOre(clinic)).toEqual([0]);
-  expect((await patient.call('GET /visits', { query: { when: 'past' } })).items).toMatchObject([
+  expect(await listVisits(patient, 'past')).toMatchObject([
     { id: visit.id, cancelCause: 'hold_expired', charge: null, refund: 'done' },
   ]);
 
@@ -155,7 +157,7 @@ test.for([{ amountOre: 350 }, { currency: 'NOK' }])(
     Object.assign(gateway.find(page), wrong);
     await gateway.pay(page);
 
-    expect(await check(patient, visit)).toMatchObject({
+    expect(await checkPayment(patient, visit)).toMatchObject({
       status: 'pending_payment',
       charge: { status: 'pending' },
       refund: 'done',

@@ -1,7 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect, vi } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
-import { cancel, hold, keptOre, PRICE_ORE, reread, rowsOf, scene } from '../../../test/support/visits';
+import { rowsOf } from '../../../test/support/database';
+import { cancel, hold, keptOre, listTasks, PRICE_ORE, reread, scene } from '../../../test/support/visits';
 import { payments } from '../db/schema/money';
 import { recordAnswer } from './syncPayment';
 
@@ -15,7 +16,7 @@ async function cancelledWith(clinic, faults) {
     gateway,
     shown: async () => (await reread(patient, visit)).refund,
     attempts: () => gateway.books()[0].refunds.map(({ status }) => status),
-    openTasks: async () => (await coordinator.call('GET /tasks')).items,
+    openTasks: () => listTasks(coordinator),
   };
 }
 

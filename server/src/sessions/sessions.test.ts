@@ -1,15 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
-import { createClient } from '../../../test/support/client';
 import { test } from '../../../test/support/clinicTest';
 import { sessions } from '../db/schema/people';
-import { startSession } from './sessions';
 
-async function signIn(clinic) {
-  const { id } = await clinic.patient();
-  const token = await startSession(clinic.db, id, clinic.clock.now());
-  return { token, ...createClient(clinic.url, token) };
-}
+const signIn = async (clinic) => clinic.newSession(await clinic.patient());
 
 const isSignedIn = async (person) =>
   (await person.send('POST /auth/activity', { body: { idleMs: 3 * HOUR_MS, attending: false } })).ok;
@@ -59,7 +53,7 @@ test('attending is activity for two hours after the last touch, and no longer', 
 
 test('signing out ends that session alone', async ({ clinic }) => {
   const laptop = await clinic.patient();
-  const phone = createClient(clinic.url, await startSession(clinic.db, laptop.id, clinic.clock.now()));
+  const phone = await clinic.newSession(laptop);
   const socket = await phone.socket();
 
   await phone.call('POST /auth/sign-out');

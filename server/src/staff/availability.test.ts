@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { REASON } from '../../../test/support/clinic';
 import { test } from '../../../test/support/clinicTest';
+import { cancel, hold, reread } from '../../../test/support/visits';
 import { slots } from '../db/schema/visits';
 
 const TODAY = '2027-02-01';
@@ -99,9 +99,8 @@ test('a specialist removes only their own free slots', async ({ clinic }) => {
   await add(specialist, TOMORROW, '9', '10');
   const list = () => specialist.call('GET /availability', { query: { day: TOMORROW } });
   const [booked, held, free] = await list();
-  const hold = ({ id }) => patient.call('POST /visits', { body: { slotId: id, reason: REASON } });
-  await clinic.pay(patient, await hold(booked));
-  await hold(held);
+  await clinic.pay(patient, await hold(patient, booked));
+  await hold(patient, held);
 
   expect(await specialist.refusal('DELETE /availability/:id', { params: booked })).toBe('slot_in_use');
   expect(await specialist.refusal('DELETE /availability/:id', { params: held })).toBe('slot_in_use');
@@ -115,12 +114,12 @@ test('a specialist removes only their own free slots', async ({ clinic }) => {
 test('the slot of a cancelled visit can be removed, and the visit keeps its time', async ({ clinic }) => {
   const [specialist, patient] = [await clinic.specialist(), await clinic.patient()];
   const visit = await clinic.book(patient, specialist);
-  await patient.call('POST /visits/:id/cancel', { params: visit, body: {} });
+  await cancel(patient, visit);
   const [slot] = await clinic.db.select().from(slots);
 
   await specialist.call('DELETE /availability/:id', { params: slot });
 
-  expect(await patient.call('GET /visits/:id', { params: visit })).toMatchObject({
+  expect(await reread(patient, visit)).toMatchObject({
     scheduledAt: visit.scheduledAt,
   });
 });

@@ -1,9 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
+import { listTasks } from '../../../test/support/visits';
 import { openTask } from './tasks';
-
-const openTasks = async (coordinator) => (await coordinator.call('GET /tasks')).items;
 
 test('open tasks are announced, and listed once each, oldest first', async ({ clinic }) => {
   const coordinator = await clinic.coordinator();
@@ -15,7 +14,7 @@ test('open tasks are announced, and listed once each, oldest first', async ({ cl
   await openTask(clinic.db, 'refund_failed', visit.id, clinic.clock.in(DAY_MS));
 
   await socket.next('tasks.changed');
-  expect(await openTasks(coordinator)).toMatchObject([
+  expect(await listTasks(coordinator)).toMatchObject([
     { kind: 'refund_failed', visit },
     { kind: 'follow_up', visit },
   ]);
@@ -25,7 +24,7 @@ test('a closed task leaves the list, and closing it again is harmless', async ({
   const [patient, coordinator] = [await clinic.patient(), await clinic.coordinator()];
   const visit = await clinic.book(patient, await clinic.specialist());
   await openTask(clinic.db, 'follow_up', visit.id, clinic.clock.now());
-  const [task] = await openTasks(coordinator);
+  const [task] = await listTasks(coordinator);
   const read = () => coordinator.call('GET /tasks/:id', { params: task });
 
   expect(await coordinator.refusal('POST /tasks/:id/done', { params: visit })).toBe('not_found');
@@ -34,5 +33,5 @@ test('a closed task leaves the list, and closing it again is harmless', async ({
   await coordinator.call('POST /tasks/:id/done', { params: task });
   await coordinator.call('POST /tasks/:id/done', { params: task });
   expect(await read()).toMatchObject({ done: true });
-  expect(await openTasks(coordinator)).toEqual([]);
+  expect(await listTasks(coordinator)).toEqual([]);
 });

@@ -2,24 +2,24 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, PAGE_SIZE } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { REASON } from '../../../test/support/clinic';
 import { test } from '../../../test/support/clinicTest';
+import { rowsOf } from '../../../test/support/database';
+import { bothPages, idsOf } from '../../../test/support/lists';
 import { expectRefusal } from '../../../test/support/refusals';
 import {
   bookFor,
   cancel,
   hold,
   keptOre,
+  listVisits,
   openPage,
   PRICE_ORE,
   reread,
-  rowsOf,
   scene,
 } from '../../../test/support/visits';
 
-const [READY, NO_SHOW, CLOSE] = [
-  'POST /visits/:id/ready',
-  'POST /visits/:id/no-show',
-  'POST /visits/:id/close',
-] as const;
+const READY = 'POST /visits/:id/ready';
+const NO_SHOW = 'POST /visits/:id/no-show';
+const CLOSE = 'POST /visits/:id/close';
 
 async function visitInAnHour(clinic) {
   const stage = await scene(clinic, clinic.clock.in(HOUR_MS));
@@ -86,7 +86,7 @@ test('a late patient can still join, and is a no-show only while a call stays mi
     await clinic.pass(5 * MINUTE_MS);
   }
   await clinic.pass(2 * HOUR_MS);
-  expect((await patient.call('GET /visits', { query: { when: 'upcoming' } })).items).toEqual([params]);
+  expect(await listVisits(patient, 'upcoming')).toEqual([params]);
 
   await patient.call(READY, { params });
   await expectRefusal(clinic, 'not_a_no_show', coordinator, NO_SHOW, { params });
@@ -138,12 +138,7 @@ test('my visits are paged: upcoming soonest first, past latest first', async ({ 
     const next = await clinic.slot(specialist, clinic.clock.in(day * DAY_MS));
     ids.push((await bookFor(coordinator, patient, next)).id);
   }
-  async function listed(when) {
-    const first = await patient.call('GET /visits', { query: { when } });
-    const second = await patient.call('GET /visits', { query: { when, cursor: first.next } });
-    expect([first.items.length, second.next]).toEqual([PAGE_SIZE, null]);
-    return [...first.items, ...second.items].map(({ id }) => id);
-  }
+  const listed = async (when) => idsOf(await bothPages(patient, 'GET /visits', { query: { when } }));
 
   expect(await listed('upcoming')).toEqual(ids);
   await Promise.all(ids.map((id) => cancel(patient, { id })));

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hemstund/contract';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/clinicTest';
+import { rowsOf } from '../../../test/support/database';
 import { expectRefusal } from '../../../test/support/refusals';
 import {
   bookFor,
@@ -11,8 +12,8 @@ import {
   openPage,
   PRICE_ORE,
   reread,
-  rowsOf,
   scene,
+  startCall,
 } from '../../../test/support/visits';
 
 const CANCEL = 'POST /visits/:id/cancel';
@@ -90,8 +91,7 @@ test('a coordinator cancels for the patient by the 24-hour rule, and only staff 
 test('the clinic can cancel even during the call, which ends it and refunds', async ({ clinic }) => {
   const { patient, specialist, coordinator, visit } = await paidVisit(clinic, MINUTE_MS);
   const sockets = [await patient.socket(), await specialist.socket()];
-  await patient.call('POST /visits/:id/ready', { params: visit });
-  await specialist.call('POST /visits/:id/call', { params: visit });
+  await startCall(patient, specialist, visit);
   await expectRefusal(clinic, 'visit_changed', patient, CANCEL, {
     params: visit,
     body: { acceptLateFee: true },

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { REASON } from '../clinic';
-import { checkoutOf } from '../visits';
+import { checkoutRequest, checkPayment, closeWithNote } from '../visits';
 import { followHolds } from './checks';
 import { isHold, isQueued, isUnfinished, owesByCard, type Model, type ModelVisit } from './model';
 import type { World } from './world';
@@ -25,10 +25,7 @@ export function stepsOf(model: Model, world: World) {
     );
 
   async function complete(visit: ModelVisit, specialist) {
-    await specialist.call('POST /visits/:id/close', {
-      params: visit,
-      body: { note: 'Seen.', followUpRequested: false },
-    });
+    await closeWithNote(specialist, visit);
     visit.status = 'completed';
   }
 
@@ -72,7 +69,7 @@ export function stepsOf(model: Model, world: World) {
     },
 
     useCard: onVisit(owesByCard, async (visit, { outcome, returns }) => {
-      const { pageUrl, code } = await ask(visit.patient, 'POST /visits/:id/checkout', checkoutOf(visit));
+      const { pageUrl, code } = await ask(visit.patient, 'POST /visits/:id/checkout', checkoutRequest(visit));
       const reasons = {
         hold_expired: model.hasLapsed(visit),
         nothing_to_pay: await world.wasPaid(visit),
@@ -81,7 +78,7 @@ export function stepsOf(model: Model, world: World) {
       if (code) return expect(reasons[code], `a reason for ${code}`).toBe(true);
       if (outcome !== 'wait') await gateway[outcome](pageUrl);
       if (!returns) return;
-      const { status } = await visit.patient.call('POST /visits/:id/payment-check', { params: visit });
+      const { status } = await checkPayment(visit.patient, visit);
       if (outcome === 'pay') expect(status).not.toBe('pending_payment');
     }),
 

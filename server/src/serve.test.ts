@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 import { createClient } from '../../test/support/client';
 import { test } from '../../test/support/clinicTest';
 import { freePort } from '../../test/support/server';
+import { attemptAt } from '../../test/support/signIn';
 import { openDatabase } from './db/database';
 import { serve } from './serve';
 
@@ -10,18 +10,16 @@ test('a stop turns new requests away, and lets the one under way finish', async 
   const { context } = clinic.server;
   const address = { host: '127.0.0.1', port: await freePort() };
   const { stop } = await serve({ ...context, db: openDatabase(clinic.databaseUrl) }, address);
-  const client = createClient(`http://${address.host}:${address.port}`);
+  const url = `http://${address.host}:${address.port}`;
 
   let stopped;
   const { start } = context.eid;
   vi.spyOn(context.eid, 'start').mockImplementation(async (request) => {
     stopped = stop();
-    await vi.waitFor(() => expect(client.call('GET /ready')).rejects.toThrow(), 5000);
+    await vi.waitFor(() => expect(createClient(url).call('GET /ready')).rejects.toThrow(), 5000);
     return start(request);
   });
 
-  const headers = { 'x-sign-in-key': randomUUID() };
-  const body = { method: 'this_device', device: 'mobile', language: 'en' };
-  expect(await client.call('POST /auth/eid/start', { headers, body })).toMatchObject({ status: 'started' });
+  expect(await attemptAt({ url }).start()).toMatchObject({ status: 'started' });
   await stopped;
 });

@@ -14,6 +14,7 @@ import { REASON } from '../support/clinic';
 import { createTestDatabase } from '../support/database';
 import { productionSettings } from '../support/production';
 import { freePort } from '../support/server';
+import { attemptAt } from '../support/signIn';
 import { hold, reread } from '../support/visits';
 
 const LEFT_OUT = ['dev', 'test', 'dist', 'test-results', '.env', '.expo', '.git'];
@@ -52,11 +53,9 @@ async function startServer(port, onTestFinished) {
 }
 
 async function signIn({ url }, bankId, person) {
-  const nobody = createClient(url);
-  const headers = { 'x-sign-in-key': randomUUID() };
-  const body = { method: 'this_device', device: 'mobile', language: 'en' };
-  bankId.approve((await nobody.call('POST /auth/eid/start', { headers, body })).launchUrl, person);
-  return createClient(url, (await nobody.call('GET /auth/eid/result', { headers })).token);
+  const attempt = attemptAt({ url });
+  bankId.approve((await attempt.start()).launchUrl, person);
+  return createClient(url, (await attempt.result()).token);
 }
 
 async function expectWebApp({ url }) {

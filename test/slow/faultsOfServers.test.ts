@@ -20,10 +20,7 @@ import {
 test('people on different servers hold a queue, a call and a thread, also after one server dies', async ({
   cluster,
 }) => {
-  const {
-    clinic,
-    servers: [one, other],
-  } = cluster;
+  const { clinic, one, other } = cluster;
   const [patient, nextInLine] = [(await clinic.patient()).via(one), (await clinic.patient()).via(one)];
   const [specialist, coordinator] = [
     (await clinic.specialist()).via(other),
@@ -78,10 +75,7 @@ test('people on different servers hold a queue, a call and a thread, also after 
 test('a server that dies while opening a payment leaves one checkout for the other to go on with', async ({
   cluster,
 }) => {
-  const {
-    clinic,
-    servers: [one, other],
-  } = cluster;
+  const { clinic, one, other } = cluster;
   const { patient, slot, gateway } = await scene(clinic);
   const visit = await hold(patient.via(one), slot);
 
@@ -102,10 +96,7 @@ test('a server that dies while opening a payment leaves one checkout for the oth
 test('servers that die halfway through storing a payment lose neither it nor the booking', async ({
   cluster,
 }) => {
-  const {
-    clinic,
-    servers: [one],
-  } = cluster;
+  const { clinic, one } = cluster;
   const { patient, slot, gateway } = await scene(clinic);
   const page = await openPage(patient.via(one), await hold(patient.via(one), slot));
 
@@ -128,10 +119,7 @@ test('servers that die halfway through storing a payment lose neither it nor the
 });
 
 test('a refund whose job dies with its server is made by the next, once', async ({ cluster }) => {
-  const {
-    clinic,
-    servers: [one],
-  } = cluster;
+  const { clinic, one } = cluster;
   const { patient, slot, gateway } = await scene(clinic);
   const visit = await clinic.pay(patient.via(one), await hold(patient.via(one), slot));
 

@@ -18,10 +18,7 @@ import {
 test('a server that loses the database in the middle of a job goes on with jobs and events afterwards', async ({
   cluster,
 }) => {
-  const {
-    clinic,
-    servers: [one, other],
-  } = cluster;
+  const { clinic, one, other } = cluster;
   // Alone, it cannot leave the work to another.
   await other.kill();
   const stage = await scene(clinic);
@@ -50,10 +47,7 @@ test('a server that loses the database in the middle of a job goes on with jobs 
 });
 
 test('mail that is refused during an outage is logged, and sent once afterwards', async ({ cluster }) => {
-  const {
-    clinic,
-    servers: [one],
-  } = cluster;
+  const { clinic, one } = cluster;
   const { patient, coordinator, slot } = await scene(clinic);
   const logged = async () => (await rowsOf(clinic, 'email_log', 'sent_at')).map(({ status }) => status);
 
@@ -72,10 +66,7 @@ test('mail that is refused during an outage is logged, and sent once afterwards'
 test.for(['down', 'timesOut'] as const)(
   'a gateway that is %s past the end of a hold loses no booking and no refund',
   async (api, { cluster }) => {
-    const {
-      clinic,
-      servers: [one, other],
-    } = cluster;
+    const { clinic, one, other } = cluster;
     const [first, second] = [await scene(clinic), await scene(clinic)];
     const [leaver, payer, { gateway }] = [first.patient.via(one), second.patient.via(other), first];
     const unwanted = await clinic.pay(leaver, await hold(leaver, first.slot));

@@ -12,7 +12,8 @@ const REPLIES_BEFORE_KILL = 65;
 test('patients book, pay, write and cancel while connections are cut and a server is killed', async ({
   cluster,
 }) => {
-  const { clinic, servers } = cluster;
+  const { clinic, one, other } = cluster;
+  const servers = [one, other];
   const { gateway, mailbox } = clinic.standIns;
   const scenes = await Promise.all(Array.from({ length: PATIENTS }, () => scene(clinic)));
   let [sent, answered] = [0, 0];
@@ -22,7 +23,7 @@ test('patients book, pay, write and cancel while connections are cut and a serve
     const reply = await eventually(() => request(patient.via(servers[sent++ % 2])));
     const count = ++answered;
     if (count % REPLIES_BETWEEN_CUTS === 0) await cluster.cutConnections();
-    if (count === REPLIES_BEFORE_KILL) await servers[0].kill();
+    if (count === REPLIES_BEFORE_KILL) await one.kill();
     return reply;
   }
 

@@ -8,7 +8,9 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 // Neither Apple's nor Google's SDK is needed: this reads what Expo would hand to them.
 
 let folder;
-beforeAll(async () => void (folder = await mkdtemp(join(tmpdir(), 'hemstund-phones-'))));
+beforeAll(async () => {
+  folder = await mkdtemp(join(tmpdir(), 'hemstund-phones-'));
+});
 afterAll(() => rm(folder, { recursive: true }));
 
 const read = (path) => readFile(join(folder, path), 'utf8');

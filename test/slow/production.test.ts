@@ -45,7 +45,14 @@ async function startServer(port, onTestFinished) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const closed = once(child, 'close');
-  const server = { url, log: '', stop: () => (child.kill(), closed) };
+  const server = {
+    url,
+    log: '',
+    stop() {
+      child.kill();
+      return closed;
+    },
+  };
   child.stdout.on('data', (text) => (server.log += text));
   onTestFinished(server.stop);
   await vi.waitFor(() => createClient(url).call('GET /ready'), PATIENTLY);

@@ -65,7 +65,10 @@ export async function openSocket(url: string) {
     /** Resolves with the close code. */
     closed,
     send: (message: object) => raw.send(JSON.stringify(message)),
-    close: () => (raw.close(), closed),
+    close() {
+      raw.close();
+      return closed;
+    },
     async next<Type extends ServerEvent['type']>(type: Type): Promise<EventOf<Type>> {
       const signal = AbortSignal.timeout(EVENT_TIMEOUT_MS);
       for (;;) {

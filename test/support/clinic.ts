@@ -1,6 +1,7 @@
 import { DAY_MS, SLOT_MINUTES } from '@hemstund/contract';
 import { addMinutes } from 'date-fns/addMinutes';
 import { runOnce } from 'graphile-worker';
+import { SAMPLE_AGREEMENT } from '../../dev/sampleClinic/people';
 import { startStandIns } from '../../dev/standIns';
 import { sweep, workerOptions } from '../../server/src/background/worker';
 import { openDatabase } from '../../server/src/db/database';
@@ -22,7 +23,7 @@ export type Clinic = Awaited<ReturnType<typeof startClinic>>;
  * Its clock stands still and background work waits for `settle` or `pass`, unless it is `live`.
  */
 export async function startClinic({ now = undefined, live = false, settings = {} } = {}) {
-  const clock = createTestClock(now, live);
+  const clock = createTestClock({ start: now, running: live });
   const database = await createTestDatabase();
   const db = openDatabase(database.url);
   await migrateDatabase(db);
@@ -30,7 +31,8 @@ export async function startClinic({ now = undefined, live = false, settings = {}
   const standIns = await startStandIns({ clock });
   const servers = [];
   async function addServer() {
-    const server = await startTestServer({ databaseUrl: database.url, clock, standIns, settings, live });
+    const { clients } = standIns;
+    const server = await startTestServer({ databaseUrl: database.url, clock, clients, settings, live });
     servers.push(server);
     return server;
   }
@@ -78,11 +80,14 @@ export async function startClinic({ now = undefined, live = false, settings = {}
     slot,
     pay,
     settle,
-    pass: (ms: number) => (clock.advance(ms), settle()),
+    async pass(ms: number) {
+      clock.advance(ms);
+      await settle();
+    },
     async agreement(given = {}) {
       const [row] = await db
         .insert(agreements)
-        .values({ partner: 'Norrsken Försäkring', code: 'NORRSKEN27', ...given })
+        .values({ ...SAMPLE_AGREEMENT, ...given })
         .returning();
       return row;
     },

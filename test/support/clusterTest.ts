@@ -59,9 +59,11 @@ async function startCluster(logs: string[]) {
     administer(`select pg_terminate_backend(pid) from pg_stat_activity
       where datname = '${database}' and application_name = '${SERVER_NAME}'`);
 
+  const [one, other] = await Promise.all([startServer(), startServer()]);
   return {
     clinic,
-    servers: await Promise.all([startServer(), startServer()]),
+    one,
+    other,
     startServer,
     killAll,
     cutConnections,

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { SAMPLE_CONTACT } from '../../dev/sampleClinic/people';
 import { serveOverMutualTls } from '../../dev/standIns/bankId/overTls';
 
 /** The settings that point a production server at the stand-ins. Certificates are written to `folder`. */
@@ -9,10 +10,10 @@ export async function productionSettings({ standIns, databaseUrl, port, folder }
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     PORT: String(port),
-    CLINIC_NAME: 'Hemstund Specialistvård AB',
-    CLINIC_ADDRESS: 'Exempelgatan 1, 111 22 Stockholm',
-    CLINIC_PHONE: '08-465 004 00',
-    CLINIC_EMAIL: 'kliniken@hemstund.example',
+    CLINIC_NAME: SAMPLE_CONTACT.name,
+    CLINIC_ADDRESS: SAMPLE_CONTACT.address,
+    CLINIC_PHONE: SAMPLE_CONTACT.phone,
+    CLINIC_EMAIL: SAMPLE_CONTACT.email,
     BANKID_URL: bankId.apiUrl,
     BANKID_CA_FILE: join(folder, 'bankid-root.pem'),
     BANKID_CERT_FILE: join(folder, 'clinic.pem'),
@@ -20,7 +21,7 @@ export async function productionSettings({ standIns, databaseUrl, port, folder }
     PAYMENT_GATEWAY_URL: standIns.settings.gateway.url,
     PAYMENT_GATEWAY_KEY: standIns.settings.gateway.apiKey,
     SMTP_URL: standIns.settings.smtp.url,
-    MAIL_FROM: 'kliniken@hemstund.example',
+    MAIL_FROM: SAMPLE_CONTACT.email,
     TURN_URLS: 'turn:127.0.0.1:3478',
     TURN_SECRET: 'shared with no relay at all',
   };

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { SAMPLE_CONTACT } from '../../dev/sampleClinic/people';
 import { buildServer } from '../../server/src/app';
 import { startWorker } from '../../server/src/background/worker';
 import { openDatabase } from '../../server/src/db/database';
@@ -13,7 +14,7 @@ export async function freePort() {
 }
 
 /** One real server with its own connections. Its warnings and errors are kept in `logs`. */
-export async function startTestServer({ databaseUrl, clock, standIns, settings = {}, live = false }) {
+export async function startTestServer({ databaseUrl, clock, clients, settings = {}, live = false }) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const logs: string[] = [];
@@ -23,19 +24,14 @@ export async function startTestServer({ databaseUrl, clock, standIns, settings =
     const { app, context } = await buildServer({
       db,
       clock,
-      ...standIns.clients,
+      ...clients,
       settings: {
         apiUrl: url,
         webUrl: url,
         allowedOrigins: [url],
         trustedProxies: [],
-        clinic: {
-          name: 'Hemstund Specialistvård AB',
-          address: 'Exempelgatan 1, 111 22 Stockholm',
-          phone: '08-465 004 00',
-          email: 'kliniken@hemstund.example',
-        },
-        log: { level: 'warn', stream: { write: (line) => void logs.push(line) } },
+        clinic: SAMPLE_CONTACT,
+        log: { level: 'warn', stream: { write: (line) => logs.push(line) } },
         ...settings,
       },
     });
@@ -57,7 +53,9 @@ export async function startTestServer({ databaseUrl, clock, standIns, settings =
       await server.context.db.$client.end();
     },
     /** Starts it again after `stop`, at the same address. */
-    start: async () => void Object.assign(server, await launch()),
+    async start() {
+      Object.assign(server, await launch());
+    },
   };
   return server;
 }

@@ -6,7 +6,7 @@ import { createTestClock } from './clock';
 import { startTestServer } from './server';
 
 const { databaseUrl, now, services, settings } = JSON.parse(process.argv[2]);
-const clock = createTestClock(now, true);
+const clock = createTestClock({ start: now, running: true });
 const clients = {
   eid: createBankIdClient(services.bankId),
   gateway: createGatewayClient(services.gateway),
@@ -22,7 +22,7 @@ process.on('message', (nowMs: number) => {
 const { url } = await startTestServer({
   databaseUrl,
   clock,
-  standIns: { clients },
+  clients,
   settings: { ...settings, log: { level: 'warn', stream: process.stderr } },
   live: true,
 });

@@ -16,7 +16,10 @@ const ADD_SPECIALIST = `specialist add ${KARIN} --specialty Ear-Nose-Throat --ce
 async function admin({ db, clock }, line) {
   let printed;
   const stderr = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
-  await adminCommand(async (work) => void (printed = await work(db, clock.now())))
+  async function run(work) {
+    printed = await work(db, clock.now());
+  }
+  await adminCommand(run)
     .parseAsync(line.split(' '), { from: 'user' })
     .catch((error) => (printed = error.message));
   stderr.mockRestore();

@@ -6,6 +6,7 @@ export * from './rules/money';
 export * from './rules/sessions';
 export * from './rules/status';
 export * from './rules/timing';
+export * from './text';
 export * from './time';
 export * from './vocabulary';
 export type * from './events';

@@ -1,10 +1,16 @@
-import { graceEndsAt, JOIN_OPENS_MINUTES, SLOT_MINUTES, UNFINISHED_STATUSES } from '@hemstund/contract';
+import {
+  graceEndsAt,
+  isCancelled,
+  JOIN_OPENS_MINUTES,
+  SLOT_MINUTES,
+  UNFINISHED_STATUSES,
+} from '@hemstund/contract';
 import { addMinutes } from 'date-fns/addMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { and, eq, gt, inArray, lt, or } from 'drizzle-orm';
 import { onlyRow, type Transaction } from '../../server/src/db/database';
 import { slots, visits } from '../../server/src/db/schema/visits';
-import { cancelVisit, createVisit, isCancelled } from '../../server/src/visits/moveVisit';
+import { cancelVisit, createVisit } from '../../server/src/visits/moveVisit';
 import { SAMPLE_AGREEMENT } from './people';
 
 const SAMPLE_VISIT = {

@@ -64,5 +64,3 @@ export function formatMinutesAndSeconds(durationMs: number) {
 export const formatPrice = (amountSek: number) => i18n.t('common.price', { amount: amountSek });
 
 export const specialtyName = (specialty: Specialty) => i18n.t(`common.specialty.${specialty}`);
-
-export const formatPersonalNumber = (digits: string) => `${digits.slice(0, -4)}-${digits.slice(-4)}`;

@@ -19,3 +19,7 @@ export function canMove(from: VisitStatus, to: VisitStatus): boolean {
 export function isFinished(status: VisitStatus): boolean {
   return MOVES[status].length === 0;
 }
+
+export function isCancelled(status: VisitStatus): boolean {
+  return status === 'cancelled' || status === 'late_cancelled';
+}

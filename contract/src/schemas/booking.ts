@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { REASON_MAX_CHARACTERS } from '../limits';
 import { byId, clinicDay, id, instant, person, specialty } from './common';
-import type { RouteTable } from './route';
-import { agreementCode, optionalAgreementCode, typedText, visitReason } from './typed';
+import { agreementCode, optionalAgreementCode, typedText, visitReason } from './fields';
+import type { RouteTable } from './routeSpec';
 import { visitSummary } from './visits';
 
 const BOOKERS = ['patient', 'coordinator'] as const;

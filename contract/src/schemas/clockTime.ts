@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { problem } from './typed';
+import { problem } from './fields';
 
 const HOUR_AND_MINUTE = /^([01]?\d|2[0-3])(?:[:., ]?([0-5]\d))?$/;
 const END_OF_DAY = /^24([:., ]?00)?$/;

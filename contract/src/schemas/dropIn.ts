@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { visitRequestForm } from './booking';
 import { byId, id, instant, person, specialty } from './common';
-import type { RouteTable } from './route';
+import type { RouteTable } from './routeSpec';
 import { visitSummary } from './visits';
 
 const queuePlace = z.object({ position: z.int(), waitMinutes: z.int() });

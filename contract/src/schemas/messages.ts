@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { MESSAGE_MAX_CHARACTERS, MESSAGE_MAX_PHOTOS, SUBJECT_MAX_CHARACTERS } from '../limits';
 import { byId, id, instant, pageOf, pageQuery, person } from './common';
-import type { RouteTable } from './route';
-import { problem, requiredText, typedText } from './typed';
+import { problem, requiredText, typedText } from './fields';
+import type { RouteTable } from './routeSpec';
 
 const CORRESPONDENTS = ['patient', 'coordinator'] as const;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { byId, returnUrl } from './common';
-import type { RouteTable } from './route';
+import type { RouteTable } from './routeSpec';
 import { visitSummary } from './visits';
 
 export const paymentRoutes = {

@@ -1,13 +1,14 @@
 import { isExists } from 'date-fns/isExists';
 import { z } from 'zod';
-import { problem } from './typed';
+import { problem } from './fields';
 
 const PARTS = /^(18|19|20)?(\d\d)(\d\d)(\d\d)([-+]?)(?!000)(\d{4})$/;
 /** A coordination number (samordningsnummer) has this added to its day. */
 const COORDINATION_DAYS = 60;
 
+/** Luhn's check: every other digit is doubled, and the digits of the results sum to a multiple of ten. */
 function hasValidChecksum(digits: string): boolean {
-  const products = Array.from(digits, (digit, index) => Number(digit) * (2 - (index % 2))).join('');
+  const products = Array.from(digits, (digit, index) => Number(digit) * (index % 2 === 0 ? 2 : 1)).join('');
   return Array.from(products).reduce((sum, digit) => sum + Number(digit), 0) % 10 === 0;
 }
 

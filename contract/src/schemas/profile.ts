@@ -2,8 +2,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { LANGUAGES, ROLES } from '../vocabulary';
 import { id } from './common';
-import type { RouteTable } from './route';
-import { optionalAgreementCode, problem } from './typed';
+import { optionalAgreementCode, problem } from './fields';
+import type { RouteTable } from './routeSpec';
 
 export const user = z.object({
   id,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { RouteTable } from './route';
+import type { RouteTable } from './routeSpec';
 
 const clinicContact = z.object({
   name: z.string(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LANGUAGES, ROLES } from '../vocabulary';
 import { instant, returnUrl } from './common';
 import { user } from './profile';
-import type { RouteTable } from './route';
+import type { RouteTable } from './routeSpec';
 
 /**
  * The app makes a random key for each attempt and stores it before it starts. Starting twice with one key

@@ -3,9 +3,9 @@ import { SLOT_MINUTES } from '../rules/timing';
 import { SLOT_STATUSES } from '../vocabulary';
 import { minuteOfDay, optionalEndTime, startTime } from './clockTime';
 import { byId, clinicDay, id, instant, pageOf, pageQuery, person } from './common';
+import { problem } from './fields';
 import { personalNumber } from './personalNumber';
-import type { RouteTable } from './route';
-import { problem } from './typed';
+import type { RouteTable } from './routeSpec';
 import { visitSummary } from './visits';
 
 const dayVisit = visitSummary.extend({ reason: z.string() });

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { NOTE_MAX_CHARACTERS } from '../limits';
 import { CANCEL_CAUSES, CHARGE_REASONS, ROLES, VISIT_KINDS, VISIT_STATUSES } from '../vocabulary';
 import { byId, id, instant, pageOf, pageQuery, person, specialty } from './common';
-import type { RouteTable } from './route';
-import { requiredText } from './typed';
+import { requiredText } from './fields';
+import type { RouteTable } from './routeSpec';
 
 /** The visit's one live charge. */
 const charge = z.object({

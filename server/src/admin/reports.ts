@@ -1,4 +1,4 @@
-import { clinicInstant, inClinicZone } from '@hemstund/contract';
+import { clinicInstant, formatPersonalNumber, inClinicZone } from '@hemstund/contract';
 import { stringify } from 'csv-stringify/sync';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -11,9 +11,6 @@ import { visits } from '../db/schema/visits';
 import { OperatorError } from './operatorError';
 
 const clinicTime = (time: Date) => lightFormat(inClinicZone(time), 'yyyy-MM-dd HH:mm:ss');
-
-/** The dash keeps a spreadsheet from turning it into a rounded number. */
-const withDash = (personalNumber: string) => `${personalNumber.slice(0, 8)}-${personalNumber.slice(8)}`;
 
 async function codesOf(db: Database, partner: string): Promise<string[]> {
   const all = await db.select().from(agreements);
@@ -51,7 +48,8 @@ export async function billedVisits(db: Database, partner: string, month: string)
     .orderBy(visits.scheduledAt, visits.id);
 
   const csv = stringify(
-    rows.map((row) => ({ ...row, personal_number: withDash(row.personal_number) })),
+    // The dash keeps a spreadsheet from turning it into a rounded number.
+    rows.map((row) => ({ ...row, personal_number: formatPersonalNumber(row.personal_number) })),
     // Semicolons and a byte-order mark are what a Swedish spreadsheet opens without asking.
     {
       columns: Object.keys(columns),

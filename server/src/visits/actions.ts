@@ -2,6 +2,7 @@ import {
   cancellationTerms,
   canJoin,
   canMarkNoShow,
+  isCancelled,
   isKeptWaiting,
   type CancelCause,
   type Parsed,
@@ -10,7 +11,7 @@ import type { VisitRow } from '../db/schema/visits';
 import { Refusal } from '../http/refusal';
 import { openTask } from '../staff/tasks';
 import type { VisitAction } from './actOnVisit';
-import { cancelVisit, isCancelled, moveVisit, updateVisit } from './moveVisit';
+import { cancelVisit, moveVisit, updateVisit } from './moveVisit';
 
 // Each action succeeds without effect if it has already been done, so a request can be sent again.
 

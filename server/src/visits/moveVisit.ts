@@ -1,4 +1,11 @@
-import { canMove, isFinished, VISIT_PRICE_SEK, type CancelCause, type VisitStatus } from '@hemstund/contract';
+import {
+  canMove,
+  isCancelled,
+  isFinished,
+  VISIT_PRICE_SEK,
+  type CancelCause,
+  type VisitStatus,
+} from '@hemstund/contract';
 import { eq, sql } from 'drizzle-orm';
 import { oncePer, onlyRow, type Queries, type Transaction } from '../db/database';
 import { placeholders } from '../db/placeholders';
@@ -44,8 +51,6 @@ const statements = oncePer((tx: Transaction) => ({
     .where(eq(slots.id, sql.placeholder('slotId')))
     .prepare('mark_slot'),
 }));
-
-export const isCancelled = (status: VisitStatus) => status === 'cancelled' || status === 'late_cancelled';
 
 /** Whoever changes a visit, its charge or its payments takes this lock first. */
 export async function lockVisit(tx: Transaction, id: string): Promise<VisitRow> {

@@ -1,6 +1,6 @@
+import { formatPersonalNumber } from '@hemstund/contract';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/useUser';
-import { formatPersonalNumber } from '../../utils/format';
 import { ErrorNotice } from '../common';
 import { FormField } from '../common/FormField';
 import { TextField } from '../common/TextField';

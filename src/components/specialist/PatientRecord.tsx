@@ -1,9 +1,8 @@
-import type { VisitSummary } from '@hemstund/contract';
+import { formatPersonalNumber, type VisitSummary } from '@hemstund/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useVisitRecord } from '../../hooks/useVisit';
-import { formatPersonalNumber } from '../../utils/format';
 import { Card, CardRow, Initials, QueryView, Text } from '../common';
 
 export function PatientCard({ visit, badge }: { visit: VisitSummary; badge: ReactNode }) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { FieldProblem } from '../errors';
-import { countCharacters, REASON_MAX_CHARACTERS, REASON_MIN_CHARACTERS, tidyText } from '../limits';
+import { REASON_MAX_CHARACTERS, REASON_MIN_CHARACTERS } from '../limits';
+import { countCharacters, tidyText } from '../text';
 
 export const problem = (code: FieldProblem) => ({ error: code });
 

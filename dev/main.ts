@@ -1,3 +1,4 @@
+import { systemClock as clock } from '../server/src/clock';
 import { openDatabase } from '../server/src/db/database';
 import { migrateDatabase } from '../server/src/db/migrate';
 import { serve, stopRequested } from '../server/src/serve';
@@ -11,8 +12,6 @@ import { SAMPLE_CONTACT } from './sampleClinic/people';
 import { exitWith, SetupProblem } from './setupProblem';
 import { startStandIns } from './standIns';
 import { TEST_LOGINS } from './testLogins';
-
-const clock = { now: () => new Date() };
 
 async function openSampleDatabase() {
   const url = process.env.DATABASE_URL || databaseUrlFor('hemstund_dev');

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import formBody from '@fastify/formbody';
 import Fastify, { type FastifyPluginAsync } from 'fastify';
-import { createBankIdClient } from '../../server/src/auth/bankIdClient';
-import { createSmtpMailer } from '../../server/src/mail/mailer';
-import { createGatewayClient } from '../../server/src/payments/gatewayClient';
+import { createClients } from '../../server/src/clients';
+import type { Clock } from '../../server/src/clock';
 import { BANKID_API_PATH, bankIdApi } from './bankId/api';
 import { createBankIdStandIn } from './bankId/orders';
 import { BANKID_APP_PATH, bankIdPages } from './bankId/pages';
@@ -15,7 +14,7 @@ import { startMailbox } from './mailbox/mailbox';
 import { mailboxPages } from './mailbox/pages';
 
 interface StandInOptions {
-  clock: { now(): Date };
+  clock: Clock;
   host?: string;
   /** 0 takes a free one. */
   port?: number;
@@ -61,11 +60,7 @@ export async function startStandIns(options: StandInOptions) {
     url: urlOf(''),
     /** Plain data, from which another process can build the same clients. */
     settings,
-    clients: {
-      eid: createBankIdClient(settings.bankId),
-      gateway: createGatewayClient(settings.gateway),
-      mailer: createSmtpMailer(settings.smtp),
-    },
+    clients: createClients(settings),
     bankId,
     gateway,
     mailbox,

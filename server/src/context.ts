@@ -1,13 +1,10 @@
 import type { ClinicContact } from '@hemstund/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import type { EidProvider } from './auth/eid';
+import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { Mailer } from './mail/mailer';
 import type { PaymentGateway } from './payments/gateway';
-
-export interface Clock {
-  now(): Date;
-}
 
 export interface ServerSettings {
   /** Where the payment gateway reaches this server. */

@@ -1,9 +1,8 @@
 import { fileURLToPath } from 'node:url';
-import { createBankIdClient } from './auth/bankIdClient';
+import { createClients } from './clients';
+import { systemClock } from './clock';
 import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
-import { createSmtpMailer } from './mail/mailer';
-import { createGatewayClient } from './payments/gatewayClient';
 import { serve, stopRequested } from './serve';
 import { readSettings } from './settings';
 
@@ -19,10 +18,8 @@ async function start() {
 
   const dependencies = {
     db,
-    clock: { now: () => new Date() },
-    eid: createBankIdClient(settings.bankId),
-    gateway: createGatewayClient(settings.gateway),
-    mailer: createSmtpMailer(settings.smtp),
+    clock: systemClock,
+    ...createClients(settings),
     settings: { ...settings.server, webRoot: WEB_ROOT },
   };
   return serve(dependencies, settings.address);

@@ -9,6 +9,7 @@ import { addClinicDays, clinicDayOf } from '@hemstund/contract';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startStandIns } from '../../dev/standIns';
 import { TEST_LOGINS } from '../../dev/testLogins';
+import { systemClock } from '../../server/src/clock';
 import { createClient } from '../support/client';
 import { REASON } from '../support/clinic';
 import { createTestDatabase } from '../support/database';
@@ -83,7 +84,7 @@ test('on an empty database, an operator adds a specialist and a patient books an
 }) => {
   const database = await createTestDatabase();
   onTestFinished(database.drop);
-  const standIns = await startStandIns({ clock: { now: () => new Date() } });
+  const standIns = await startStandIns({ clock: systemClock });
   onTestFinished(standIns.close);
   const ports = [await freePort(), await freePort()];
   const { env, close } = await productionSettings({

@@ -1,5 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import type { EidOrder, EidPerson, EidProgress } from '../../../server/src/auth/eid';
+import type { Clock } from '../../../server/src/clock';
 
 const START_WITHIN_MS = 30_000;
 const FINISH_WITHIN_MS = 180_000;
@@ -24,7 +25,7 @@ export interface BankIdFaults {
 export type BankIdStandIn = ReturnType<typeof createBankIdStandIn>;
 
 /** BankID's orders. Controls name one by its autostart token, its launch address or its QR code's text. */
-export function createBankIdStandIn(clock: { now(): Date }) {
+export function createBankIdStandIn(clock: Clock) {
   const orders = new Map<string, Order>();
   const faults: BankIdFaults = { error: null };
   const nowMs = () => clock.now().getTime();

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { Readable } from 'node:stream';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import type { Clock } from '../../../server/src/clock';
 
 export interface ReceivedMail {
   to: string;
@@ -19,7 +20,7 @@ export interface ReceivedMail {
 export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
 
 /** An SMTP server on loopback that keeps what it gets, and passes nothing on. */
-export async function startMailbox(clock: { now(): Date }) {
+export async function startMailbox(clock: Clock) {
   const mails: ReceivedMail[] = [];
   const faults = { refuses: false };
 

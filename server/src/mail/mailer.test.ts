@@ -1,8 +1,9 @@
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { startMailbox } from '../../../dev/standIns/mailbox/mailbox';
+import { systemClock } from '../clock';
 import { createSmtpMailer } from './mailer';
 
-const mailbox = await startMailbox({ now: () => new Date() });
+const mailbox = await startMailbox(systemClock);
 const settings = {
   url: mailbox.url,
   from: { name: 'Hemstund', address: 'kliniken@hemstund.example' },

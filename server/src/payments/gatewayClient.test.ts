@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { startStandIns } from '../../../dev/standIns';
+import { systemClock } from '../clock';
 import { createGatewayClient } from './gatewayClient';
 
-const { clients, gateway, settings, url, close } = await startStandIns({ clock: { now: () => new Date() } });
+const { clients, gateway, settings, url, close } = await startStandIns({ clock: systemClock });
 const client = clients.gateway;
 
 const newRequest = () => ({

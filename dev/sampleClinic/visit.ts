@@ -1,15 +1,10 @@
-import {
-  graceEndsAt,
-  isCancelled,
-  JOIN_OPENS_MINUTES,
-  SLOT_MINUTES,
-  UNFINISHED_STATUSES,
-} from '@hemstund/contract';
+import { graceEndsAt, isCancelled, JOIN_OPENS_MINUTES, SLOT_MINUTES } from '@hemstund/contract';
 import { addMinutes } from 'date-fns/addMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
-import { and, eq, gt, inArray, lt, or } from 'drizzle-orm';
+import { and, eq, gt, lt, or } from 'drizzle-orm';
 import { onlyRow, type Transaction } from '../../server/src/db/database';
 import { slots, visits } from '../../server/src/db/schema/visits';
+import { isUnfinished } from '../../server/src/visits/conditions';
 import { cancelVisit, createVisit } from '../../server/src/visits/moveVisit';
 import { SAMPLE_AGREEMENT } from './people';
 
@@ -31,7 +26,7 @@ export async function ensureJoinableVisit(tx: Transaction, pair: Pair, now: Date
   const [last] = await tx
     .select()
     .from(visits)
-    .where(and(eq(visits.reason, SAMPLE_VISIT.reason), inArray(visits.status, UNFINISHED_STATUSES)))
+    .where(and(eq(visits.reason, SAMPLE_VISIT.reason), isUnfinished))
     .for('no key update');
   if (last?.scheduledAt && now < graceEndsAt(last.scheduledAt)) return;
   if (last) await cancelVisit(tx, last, 'clinic', now);

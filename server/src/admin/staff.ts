@@ -1,10 +1,10 @@
-import { UNFINISHED_STATUSES } from '@hemstund/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { onlyRow, transaction, type Database, type Transaction } from '../db/database';
 import { threads } from '../db/schema/messages';
 import { sessions, specialists, users, type UserRow } from '../db/schema/people';
 import { visits } from '../db/schema/visits';
 import { endSessions } from '../sessions/sessions';
+import { isUnfinished } from '../visits/conditions';
 import { OperatorError } from './operatorError';
 
 export type StaffRole = 'specialist' | 'coordinator';
@@ -75,7 +75,7 @@ export function deactivate(db: Database, role: StaffRole, personalNumber: string
     if (!user) throw new OperatorError(`No ${role} has that personal number.`);
     await endSessions(tx, eq(sessions.userId, user.id), 'not_signed_in');
 
-    const isUnfinished = and(eq(visits.specialistId, user.id), inArray(visits.status, UNFINISHED_STATUSES));
-    return { name: user.name, unfinishedVisits: await tx.$count(visits, isUnfinished) };
+    const isLeftBehind = and(eq(visits.specialistId, user.id), isUnfinished);
+    return { name: user.name, unfinishedVisits: await tx.$count(visits, isLeftBehind) };
   });
 }

@@ -1,12 +1,12 @@
-import { UNFINISHED_STATUSES, type ErrorCode } from '@hemstund/contract';
+import type { ErrorCode } from '@hemstund/contract';
 import { and, eq, gt, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { oncePer, transaction, violatedConstraint, type Queries, type Transaction } from '../db/database';
-import { isOneOf } from '../db/schema/columns';
 import { specialists, users, type UserRow } from '../db/schema/people';
 import { slots, visits, type VisitRow } from '../db/schema/visits';
 import { Refusal } from '../http/refusal';
 import { lookUpPayments } from '../payments/syncPayment';
+import { isUnfinished } from '../visits/conditions';
 import { cancelVisit, lockVisit } from '../visits/moveVisit';
 import { readVisitSummary, type Summary } from '../visits/summary';
 
@@ -39,9 +39,7 @@ const statements = oncePer((db: Queries) => ({
   lockUnfinished: db
     .select()
     .from(visits)
-    .where(
-      and(eq(visits.patientId, sql.placeholder('patientId')), isOneOf(visits.status, UNFINISHED_STATUSES)),
-    )
+    .where(and(eq(visits.patientId, sql.placeholder('patientId')), isUnfinished))
     .for('no key update')
     .prepare('lock_unfinished_visits'),
   lockFreeSlot: db

@@ -1,14 +1,9 @@
-import { and, eq, ne } from 'drizzle-orm';
 import type { Area } from '../area';
-import type { Context } from '../context';
-import type { UserRow } from '../db/schema/people';
-import { visits } from '../db/schema/visits';
-import { assertAccess } from '../healthData';
 import { Refusal } from '../http/refusal';
 import { actOnVisit } from '../visits/actOnVisit';
 import { enterRoom } from './entering';
 import { leaveRoom, markAbsent } from './leaving';
-import { patientPresent, renewPresence } from './presence';
+import { readPresence, renewPresence } from './presence';
 import { endUnansweredCalls, ringPatient } from './ringing';
 import { passSignal } from './signals';
 
@@ -37,20 +32,3 @@ export const callsArea: Area = {
     await endUnansweredCalls(context);
   },
 };
-
-async function readPresence({ db, clock }: Context, user: UserRow, visitId: string) {
-  const { id, patientId, specialistId, status } = visits;
-  const [visit] = await db
-    .select({ id, patientId, specialistId, patientPresent: patientPresent(clock.now()) })
-    .from(visits)
-    .where(eq(id, visitId));
-  assertAccess(user, visit);
-
-  const otherCalls = visit.specialistId
-    ? await db.$count(
-        visits,
-        and(eq(specialistId, visit.specialistId), eq(status, 'in_call'), ne(id, visitId)),
-      )
-    : 0;
-  return { patientPresent: visit.patientPresent, specialistBusy: otherCalls > 0 };
-}

@@ -4,8 +4,7 @@ import type { Context } from '../context';
 import { onlyRow } from '../db/database';
 import { queueEntries } from '../db/schema/dropIn';
 import { specialists, type UserRow } from '../db/schema/people';
-import { visits } from '../db/schema/visits';
-import { assertAccess } from '../healthData';
+import { visitVisibleTo } from '../visits/reading';
 import { selectDuty } from './duty';
 import { countOnDuty, listWaiting, waitingFor } from './queue';
 
@@ -24,8 +23,7 @@ export async function listOpenSpecialties({ db }: Context) {
 }
 
 export async function readQueuePlace({ db }: Context, patient: UserRow, visitId: string) {
-  const [visit] = await db.select().from(visits).where(eq(visits.id, visitId));
-  assertAccess(patient, visit);
+  const visit = await visitVisibleTo(db, patient, visitId);
   const [entry] = await listWaiting(db, eq(queueEntries.visitId, visitId));
   const onDuty = await countOnDuty(db, visit.specialty);
   if (!entry || onDuty === 0) return { place: null };

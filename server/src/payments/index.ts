@@ -1,15 +1,12 @@
-import { lte } from 'drizzle-orm';
 import type { Area } from '../area';
-import { enqueue } from '../background/jobs';
+import { enqueueDue } from '../background/jobs';
 import { payments } from '../db/schema/money';
 import { assertOwnReturnUrl } from '../http/returnUrl';
-import { readVisit } from '../visits/reading';
+import { visitVisibleTo } from '../visits/reading';
 import { readVisitSummary } from '../visits/summary';
 import { createCharge, refuseAsUnavailable } from './createCharge';
 import { syncSoon } from './settleMoney';
 import { lookUpPayments, syncPayment } from './syncPayment';
-
-const PAYMENTS_PER_SWEEP = 100;
 
 export const paymentsArea: Area = {
   routes(on, context) {
@@ -19,7 +16,7 @@ export const paymentsArea: Area = {
     });
 
     on('POST /visits/:id/payment-check', async ({ user, params }) => {
-      const { id } = await readVisit(context, user, params.id);
+      const { id } = await visitVisibleTo(context.db, user, params.id);
       await lookUpPayments(context, id).catch(refuseAsUnavailable(context));
       return readVisitSummary(context.db, id);
     });
@@ -27,13 +24,5 @@ export const paymentsArea: Area = {
     on('POST /payments/callback', ({ body }) => syncSoon(context.db, body.id, context.clock.now()));
   },
   jobs: { syncPayment },
-  async sweep({ db, clock }) {
-    const due = await db
-      .select({ id: payments.id })
-      .from(payments)
-      .where(lte(payments.syncAt, clock.now()))
-      .orderBy(payments.syncAt)
-      .limit(PAYMENTS_PER_SWEEP);
-    for (const { id } of due) await enqueue(db, 'syncPayment', id);
-  },
+  sweep: (context) => enqueueDue(context, 'syncPayment', { id: payments.id, dueAt: payments.syncAt }),
 };

@@ -6,9 +6,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { subHours } from 'date-fns/subHours';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { isOnDay } from '../db/isOnDay';
 import { slots } from '../db/schema/visits';
 import { Refusal } from '../http/refusal';
-import { isOnDay } from './isOnDay';
 
 type NewSlots = Parsed<'POST /availability', 'body'>;
 

@@ -1,27 +1,20 @@
-import {
-  clinicDayOf,
-  clinicInstant,
-  UNFINISHED_STATUSES,
-  type ClinicDay,
-  type Parsed,
-} from '@hemstund/contract';
+import { clinicDayOf, clinicInstant, type ClinicDay, type Parsed } from '@hemstund/contract';
 import { and, eq, lt, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import { isOnDay } from '../db/isOnDay';
 import { paging, toPage } from '../db/paging';
-import { isOneOf } from '../db/schema/columns';
 import type { UserRow } from '../db/schema/people';
 import { visits } from '../db/schema/visits';
 import { authorizeRead } from '../healthData';
-import { isAbandonedHold } from '../visits/reading';
+import { isAbandonedHold, isUnfinished } from '../visits/conditions';
 import { visitSummaryFields } from '../visits/summary';
-import { isOnDay } from './isOnDay';
 
 const wasBooked = and(ne(visits.status, 'pending_payment'), not(isAbandonedHold));
 
 /** Today's lists carry over whatever earlier days left unfinished, so that no visit is forgotten. */
 function isCarriedOverTo(day: ClinicDay, now: Date) {
   if (day !== clinicDayOf(now)) return sql`false`;
-  return and(lt(visits.scheduledAt, clinicInstant(day)), isOneOf(visits.status, UNFINISHED_STATUSES));
+  return and(lt(visits.scheduledAt, clinicInstant(day)), isUnfinished);
 }
 
 export async function listMyDay(context: Context, specialist: UserRow, day: ClinicDay) {

@@ -1,19 +1,17 @@
-import { UNFINISHED_STATUSES, type Parsed, type VisitRecord } from '@hemstund/contract';
-import { and, eq, inArray, isNotNull, not, or, sql } from 'drizzle-orm';
+import type { Parsed, VisitRecord } from '@hemstund/contract';
+import { and, eq, isNotNull, not, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { Queries } from '../db/database';
 import { paging, toPage } from '../db/paging';
 import { users, type UserRow } from '../db/schema/people';
-import { visits } from '../db/schema/visits';
+import { visits, type VisitRow } from '../db/schema/visits';
 import { assertAccess, authorizeRead } from '../healthData';
 import { Refusal } from '../http/refusal';
+import { isAbandonedHold, isUnfinished } from './conditions';
 import { readVisitSummary, visitSummaryFields, type Summary } from './summary';
 
-const isUpcoming = inArray(visits.status, UNFINISHED_STATUSES);
-
-export const isAbandonedHold = sql`(${inArray(visits.cancelCause, ['hold_expired', 'hold_released'])} is true)`;
-
 /** A hold that came to nothing is no past visit, unless its money came late and went back. */
-const isPast = and(not(isUpcoming), or(not(isAbandonedHold), isNotNull(visitSummaryFields.refund)));
+const isPast = and(not(isUnfinished), or(not(isAbandonedHold), isNotNull(visitSummaryFields.refund)));
 
 export async function listVisits(
   { db }: Context,
@@ -26,16 +24,21 @@ export async function listVisits(
   const rows = await db
     .select(visitSummaryFields)
     .from(visits)
-    .where(and(eq(visits.patientId, patient.id), when === 'upcoming' ? isUpcoming : isPast, page.where))
+    .where(and(eq(visits.patientId, patient.id), when === 'upcoming' ? isUnfinished : isPast, page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);
   return toPage(rows, (visit) => visit.scheduledAt ?? visit.createdAt);
 }
 
-export async function readVisit({ db }: Context, reader: UserRow, id: string): Promise<Summary> {
+export async function visitVisibleTo(db: Queries, reader: UserRow, id: string): Promise<VisitRow> {
   const [visit] = await db.select().from(visits).where(eq(visits.id, id));
   assertAccess(reader, visit);
-  return readVisitSummary(db, id);
+  return visit;
+}
+
+export async function readVisit({ db }: Context, reader: UserRow, id: string): Promise<Summary> {
+  const visit = await visitVisibleTo(db, reader, id);
+  return readVisitSummary(db, visit.id);
 }
 
 export async function readRecord(context: Context, reader: UserRow, id: string): Promise<VisitRecord> {

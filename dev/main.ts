@@ -7,7 +7,7 @@ import { frontPage } from './frontPage';
 import { addressOf, chooseNetwork, LOOPBACK, PORTS, requireFreePorts, type Network } from './network';
 import { databaseUrlFor, ensureDatabase } from './postgres';
 import { prepareSampleClinic, resetSampleClinic } from './sampleClinic';
-import { remindOfPayments } from './sampleClinic/payments';
+import { restoreGatewayBooks } from './sampleClinic/payments';
 import { SAMPLE_CONTACT } from './sampleClinic/people';
 import { exitWith, SetupProblem } from './setupProblem';
 import { startStandIns } from './standIns';
@@ -49,7 +49,7 @@ async function startClinic({ listenHost: host, publicHost }: Network) {
     log: { level: 'warn' },
   };
   const dependencies = { db, clock, ...standIns.clients, settings };
-  await remindOfPayments(standIns.gateway, dependencies);
+  await restoreGatewayBooks(standIns.gateway, dependencies);
   await serve(dependencies, { host, port: PORTS.server });
 }
 

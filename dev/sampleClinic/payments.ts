@@ -4,7 +4,7 @@ import { payments } from '../../server/src/db/schema/money';
 import type { GatewayStandIn } from '../standIns/gateway/checkouts';
 
 /** The stand-in's books end with its process. Without this, no visit paid before a restart could be refunded. */
-export async function remindOfPayments(gateway: GatewayStandIn, { db, settings }: Dependencies) {
+export async function restoreGatewayBooks(gateway: GatewayStandIn, { db, settings }: Dependencies) {
   const terms = {
     currency: 'SEK',
     language: 'en',

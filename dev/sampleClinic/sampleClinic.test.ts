@@ -8,7 +8,7 @@ import { slots, visits } from '../../server/src/db/schema/visits';
 import { test } from '../../test/support/clinicTest';
 import { startStandIns } from '../standIns';
 import { TEST_LOGINS } from '../testLogins';
-import { remindOfPayments } from './payments';
+import { restoreGatewayBooks } from './payments';
 
 const start = ({ db, clock }) => prepareSampleClinic(db, clock.now());
 
@@ -106,7 +106,7 @@ test('a visit paid before a restart can be refunded after it', async ({ clinic, 
   const restarted = await startStandIns({ clock: clinic.clock });
   onTestFinished(restarted.close);
   Object.assign(clinic.server.context, restarted.clients);
-  await remindOfPayments(restarted.gateway, clinic.server.context);
+  await restoreGatewayBooks(restarted.gateway, clinic.server.context);
 
   await cancel(patient, { id });
   await clinic.settle();

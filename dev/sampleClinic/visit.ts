@@ -35,10 +35,10 @@ export async function ensureJoinableVisit(tx: Transaction, pair: Pair, now: Date
     nearestTo: 5,
     roundingMethod: 'floor',
   });
-  await createVisit(tx, { ...SAMPLE_VISIT, ...pair, ...(await makeRoom(tx, pair, start)) }, now);
+  await createVisit(tx, { ...SAMPLE_VISIT, ...pair, ...(await clearTimeFor(tx, pair, start)) }, now);
 }
 
-async function makeRoom(tx: Transaction, { patientId, specialistId }: Pair, start: Date) {
+async function clearTimeFor(tx: Transaction, { patientId, specialistId }: Pair, start: Date) {
   const end = addMinutes(start, SLOT_MINUTES);
   // Everyone's, or "First available" would offer the patient a time that clashes with this visit.
   await tx.delete(slots).where(and(eq(slots.status, 'free'), lt(slots.start, end), gt(slots.end, start)));

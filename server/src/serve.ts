@@ -15,10 +15,10 @@ export async function serve(dependencies: Dependencies, address: { host: string;
   async function stop(): Promise<void> {
     // Fastify closes only the connections that are idle at first, and would wait for the others to time out.
     const draining = setInterval(() => app.server.closeIdleConnections(), DRAIN_CHECK_MS);
-    const impatience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await app.close();
     clearInterval(draining);
-    clearTimeout(impatience);
+    clearTimeout(deadline);
     await dependencies.db.$client.end();
   }
 

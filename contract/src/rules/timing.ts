@@ -15,7 +15,7 @@ export const FREE_CANCELLATION_HOURS = 24;
 const REMINDER_HOURS = 24;
 
 /** What the rules need to know of a visit. A database row and an API reply both fit. */
-export interface VisitTiming {
+interface VisitTiming {
   status: VisitStatus;
   /** A drop-in visit has no start until a specialist takes it. */
   scheduledAt: Instant | null;

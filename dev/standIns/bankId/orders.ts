@@ -5,7 +5,7 @@ import type { Clock } from '../../../server/src/clock';
 const START_WITHIN_MS = 30_000;
 const FINISH_WITHIN_MS = 180_000;
 const RESULT_KEPT_MS = { complete: 180_000, failed: 300_000 };
-const QR_FRESH_S = 5;
+const QR_FRESH_SECONDS = 5;
 
 export interface Order extends EidOrder {
   endUserIp: string;
@@ -17,14 +17,14 @@ export interface Order extends EidOrder {
   changedAtMs: number;
 }
 
-export interface BankIdFaults {
+interface BankIdFaults {
   /** Every call is answered with this error. */
   error: { status: number; errorCode?: string } | null;
 }
 
 export type BankIdStandIn = ReturnType<typeof createBankIdStandIn>;
 
-/** BankID's orders. Controls name one by its autostart token, its launch address or its QR code's text. */
+/** BankID's orders. Tests and pages name one by its autostart token, its launch address or its QR code's text. */
 export function createBankIdStandIn(clock: Clock) {
   const orders = new Map<string, Order>();
   const faults: BankIdFaults = { error: null };
@@ -50,7 +50,7 @@ export function createBankIdStandIn(clock: Clock) {
   function showsQr(order: Order, text: string): boolean {
     const seconds = text.split('.')[2] ?? '';
     const code = createHmac('sha256', order.qrStartSecret).update(seconds).digest('hex');
-    const isFresh = Math.abs((nowMs() - order.createdAtMs) / 1000 - Number(seconds)) <= QR_FRESH_S;
+    const isFresh = Math.abs((nowMs() - order.createdAtMs) / 1000 - Number(seconds)) <= QR_FRESH_SECONDS;
     return (
       text === `bankid.${order.qrStartToken}.${seconds}.${code}` && (isFresh || order.startedBy === 'qr')
     );

@@ -6,7 +6,7 @@ import type { BankIdStandIn, Order } from './orders';
 
 export const BANKID_APP_PATH = '/eid/app';
 export const BANKID_SCAN_PATH = '/eid/scan';
-const REFRESH_S = 2;
+const REFRESH_SECONDS = 2;
 
 const logins = Object.values(TEST_LOGINS);
 const launchQuery = z.object({ autostarttoken: z.string().catch('') });
@@ -54,7 +54,7 @@ export async function bankIdPages(server: FastifyInstance, { bankId }: { bankId:
   server.get(BANKID_SCAN_PATH, async (_request, reply) => {
     const links = bankId.waiting().reverse().map(orderLink);
     const empty = html`<p>No sign-in is waiting. Start one in Hemstund and it shows here.</p>`;
-    reply.header('refresh', REFRESH_S);
+    reply.header('refresh', REFRESH_SECONDS);
     return sendPage(reply, 'Test e-ID: scan a QR code', html`${links.length > 0 ? links : empty}`);
   });
 }

@@ -16,7 +16,7 @@ export interface GatewayFaults {
 
 export type GatewayStandIn = ReturnType<typeof createGatewayStandIn>;
 
-/** The gateway's books. Controls name a checkout by its id or page address, and await its callbacks. */
+/** The gateway's books. Tests and pages name a checkout by its id or page address, and await its callbacks. */
 export function createGatewayStandIn(pageUrlOf: (reference: string) => string) {
   const checkouts = new Map<string, KeptCheckout>();
   const faults: GatewayFaults = { api: 'up', callbacks: 1, refunds: 'succeeded' };

@@ -17,7 +17,7 @@ import { addCoordinator, addSpecialist, deactivate, type Person, type StaffRole 
 /** Runs one piece of work against the database, and prints what it answers. */
 type Run = (work: (db: Database, now: Date) => Promise<string>) => Promise<void>;
 
-function reading<Value>(schema: z.ZodType<Value>, hint: string) {
+function parserFor<Value>(schema: z.ZodType<Value>, hint: string) {
   return (text: string): Value => {
     const result = schema.safeParse(text.trim());
     if (!result.success) throw new InvalidArgumentError(hint);
@@ -31,22 +31,22 @@ const specialtyAsTyped = z
   .overwrite((name) => name.replace(/[\s,-]+/g, '_'))
   .pipe(specialty);
 
-const asName = reading(requiredText(100), 'Give 1 to 100 characters.');
-const asPersonalNumber = reading(personalNumber, 'Give a valid personal number of 10 or 12 digits.');
-const asSpecialty = reading(specialtyAsTyped, `Choose one of: ${SPECIALTIES.join(', ')}.`);
-const asYears = reading(
+const asName = parserFor(requiredText(100), 'Give 1 to 100 characters.');
+const asPersonalNumber = parserFor(personalNumber, 'Give a valid personal number of 10 or 12 digits.');
+const asSpecialty = parserFor(specialtyAsTyped, `Choose one of: ${SPECIALTIES.join(', ')}.`);
+const asYears = parserFor(
   z
     .string()
     .regex(/^\d\d?$/)
     .transform(Number),
   'Give a whole number of years.',
 );
-const asCode = reading(agreementCode.min(6), 'Give 6 to 60 characters, so that it is hard to guess.');
-const asDay = reading(clinicDay, 'Write the day like 2027-12-31.');
-const asMonth = reading(z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/), 'Write the month like 2027-01.');
+const asCode = parserFor(agreementCode.min(6), 'Give 6 to 60 characters, so that it is hard to guess.');
+const asDay = parserFor(clinicDay, 'Write the day like 2027-12-31.');
+const asMonth = parserFor(z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/), 'Write the month like 2027-01.');
 
 /** Declares `<role> deactivate`, and answers with `<role> add` for the caller to finish. */
-function staffCommands(program: Command, role: StaffRole, run: Run): Command {
+function roleCommands(program: Command, role: StaffRole, run: Run): Command {
   const group = program.command(role).description(`add or deactivate a ${role}`);
   group
     .command('deactivate')
@@ -69,10 +69,8 @@ function staffCommands(program: Command, role: StaffRole, run: Run): Command {
     .requiredOption('--surname <name>', '', asName);
 }
 
-export function adminCommand(run: Run): Command {
-  const program = new Command('npm run admin --').exitOverride();
-
-  staffCommands(program, 'specialist', run)
+function addStaffCommands(program: Command, run: Run): void {
+  roleCommands(program, 'specialist', run)
     .requiredOption('--specialty <specialty>', SPECIALTIES.join(', '), asSpecialty)
     .requiredOption('--certificate <number>', 'of the Swedish specialist certificate', asName)
     .requiredOption('--years <years>', 'of experience', asYears)
@@ -86,13 +84,15 @@ export function adminCommand(run: Run): Command {
         }),
     );
 
-  staffCommands(program, 'coordinator', run).action((person: Person) =>
+  roleCommands(program, 'coordinator', run).action((person: Person) =>
     run(async (db, now) => {
       const { name } = await addCoordinator(db, person, now);
       return `${name} can now sign in as a coordinator.`;
     }),
   );
+}
 
+function addAgreementCommands(program: Command, run: Run): void {
   const agreements = program.command('agreement').description("add or revoke a partner's agreement");
   agreements
     .command('add')
@@ -114,7 +114,9 @@ export function adminCommand(run: Run): Command {
         return `The code ${code} is revoked.`;
       }),
     );
+}
 
+function addReportCommands(program: Command, run: Run): void {
   program
     .command('export')
     .description("write a partner's billed visits for a month as CSV")
@@ -138,6 +140,12 @@ export function adminCommand(run: Run): Command {
     .action((number: string) =>
       run(async (db) => (await readsOf(db, number)).join('\n') || 'No staff have read it.'),
     );
+}
 
+export function adminCommand(run: Run): Command {
+  const program = new Command('npm run admin --').exitOverride();
+  addStaffCommands(program, run);
+  addAgreementCommands(program, run);
+  addReportCommands(program, run);
   return program;
 }

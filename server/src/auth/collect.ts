@@ -5,7 +5,7 @@ import { signInAttempts, type SignInAttempt } from '../db/schema/signIn';
 import { admit } from './admit';
 import { cancelOrder, isUnderWay, placeOrder, updateAttempt } from './attempts';
 import type { EidProgress } from './eid';
-import { failureOfError, failureOfHint, mayPass, stepOfHint } from './hints';
+import { failureOfError, failureOfHint, isTemporary, stepOfHint } from './hints';
 
 /** BankID allows one collect a second. */
 const REST_SECONDS = 1;
@@ -70,7 +70,7 @@ async function storeError({ db, clock, log }: Context, attempt: SignInAttempt, e
   log.warn({ err }, 'could not collect an e-ID order');
   const unansweredCollects = attempt.unansweredCollects + 1;
   const changes =
-    mayPass(err) && unansweredCollects < MAX_UNANSWERED_COLLECTS
+    isTemporary(err) && unansweredCollects < MAX_UNANSWERED_COLLECTS
       ? { unansweredCollects, collectAt: addSeconds(clock.now(), REST_SECONDS) }
       : { failure: failureOfError(err) };
   await updateAttempt(db, attempt.id, changes);

@@ -37,6 +37,6 @@ export function failureOfError(error: unknown): SignInFailure {
 }
 
 /** Of BankID's own errors, only maintenance may be retried unasked. */
-export function mayPass(error: unknown): boolean {
+export function isTemporary(error: unknown): boolean {
   return !(error instanceof EidRefusal) || error.httpStatus === 503;
 }

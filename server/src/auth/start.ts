@@ -29,7 +29,7 @@ export async function startSignIn(
     .returning();
   if (created) await placeOrder(context, created);
 
-  const attempt = await onceOrdered(db, key);
+  const attempt = await waitForOrder(db, key);
   if (!attempt?.order || attempt.failure)
     return { status: 'failed', failure: attempt?.failure ?? 'interrupted' };
 
@@ -44,7 +44,7 @@ export async function startSignIn(
 }
 
 /** The second request of a double tap waits here for the first, which may be on another server. */
-async function onceOrdered(db: Queries, key: string): Promise<SignInAttempt | undefined> {
+async function waitForOrder(db: Queries, key: string): Promise<SignInAttempt | undefined> {
   for (let waitedMs = 0; waitedMs < ORDER_WAIT_MS; waitedMs += ORDER_CHECK_MS) {
     const attempt = await findAttempt(db, key);
     if (attempt?.order || attempt?.failure) return attempt;

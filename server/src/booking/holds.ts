@@ -16,7 +16,7 @@ export function hasLapsed({ holdExpiresAt }: VisitRow, now: Date): boolean {
   return holdExpiresAt !== null && holdExpiresAt <= now;
 }
 
-/** Ends a locked visit's hold if it has been paid, or if its time is up and the gateway has had its last word. */
+/** Ends a locked visit's hold if it has been paid, or if its time is up and the last look-up found no payment. */
 export async function resolveHold(tx: Transaction, visit: VisitRow, now: Date): Promise<VisitRow> {
   if (visit.status !== 'pending_payment') return visit;
   if (visit.paymentId) return confirmHold(tx, visit, now);

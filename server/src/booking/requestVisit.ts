@@ -24,7 +24,7 @@ export async function requestVisit(
 
   const slotId = 'slotId' in request ? request.slotId : null;
   return startVisit(context, patient, slotId, async (tx, unfinished, now) => {
-    const earlier = unfinished.find((visit) => answers(visit, request));
+    const earlier = unfinished.find((visit) => matchesRequest(visit, request));
     if (earlier) return resume(tx, earlier, request, now);
 
     // If the new place is refused, the rollback gives the old hold back.
@@ -37,7 +37,7 @@ export async function requestVisit(
   });
 }
 
-function answers(visit: VisitRow, request: VisitRequest): boolean {
+function matchesRequest(visit: VisitRow, request: VisitRequest): boolean {
   if ('slotId' in request) return visit.slotId === request.slotId;
   if (visit.kind !== 'drop_in' || visit.specialty !== request.specialty) return false;
   return visit.status === 'pending_payment' || visit.reason === request.reason;

@@ -10,7 +10,7 @@ import { isUnfinished } from '../visits/conditions';
 import { cancelVisit, lockVisit } from '../visits/moveVisit';
 import { readVisitSummary, type Summary } from '../visits/summary';
 
-/** Makes the visit, given the patient's unfinished ones, or finds that it is among them. */
+/** Makes the visit, or answers with the one among the patient's unfinished visits that an earlier request made. */
 type Start = (tx: Transaction, unfinished: VisitRow[], now: Date) => Promise<VisitRow>;
 
 const REFUSAL_BY_CONSTRAINT: Record<string, ErrorCode> = {

@@ -8,7 +8,7 @@ import { Refusal } from '../http/refusal';
 import type { Connection } from '../realtime/hub';
 import { publish } from '../realtime/publish';
 import { arrival } from '../visits/actions';
-import { lockVisit, peopleOf, updateVisit } from '../visits/moveVisit';
+import { lockVisit, participantTopics, updateVisit } from '../visits/moveVisit';
 import { announceRoom, seatsIn } from './announce';
 import { presenceEndsAt, seatedConnections } from './presence';
 import { ringEndsAt } from './ringing';
@@ -74,6 +74,6 @@ async function noteReturn(
   if (otherPresent && visit.ringEndsAt) await updateVisit(tx, visit, { ringEndsAt: null });
   if (otherPresent || resume) return;
   await updateVisit(tx, visit, { ringEndsAt: ringEndsAt(now) });
-  const other = peopleOf(visit).filter((topic) => topic !== `user:${userId}`);
+  const other = participantTopics(visit).filter((topic) => topic !== `user:${userId}`);
   await publish(tx, other, { type: 'call.incoming', visitId: visit.id });
 }

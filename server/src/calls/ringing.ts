@@ -7,7 +7,7 @@ import { roomSeats } from '../db/schema/calls';
 import { visits, type VisitRow } from '../db/schema/visits';
 import { Refusal } from '../http/refusal';
 import { publish } from '../realtime/publish';
-import { lockVisit, moveVisit, peopleOf, updateVisit } from '../visits/moveVisit';
+import { lockVisit, moveVisit, participantTopics, updateVisit } from '../visits/moveVisit';
 import { announceRoom } from './announce';
 
 export const ringEndsAt = (now: Date): Date => addSeconds(now, RING_SECONDS);
@@ -33,7 +33,7 @@ export async function endCall(
   now: Date,
 ): Promise<void> {
   await tx.delete(roomSeats).where(eq(roomSeats.roomId, visit.roomId));
-  await publish(tx, peopleOf(visit), { type: 'call.ended', visitId: visit.id, cause });
+  await publish(tx, participantTopics(visit), { type: 'call.ended', visitId: visit.id, cause });
   const missedCallAt = cause === 'unanswered' ? now : visit.missedCallAt;
   if (visit.answeredAt) await updateVisit(tx, visit, { ringEndsAt: null });
   else await moveVisit(tx, visit, 'ready', now, { missedCallAt });

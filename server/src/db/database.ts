@@ -20,7 +20,7 @@ export function openDatabase(url: string): Database {
     // A server that vanishes mid-transaction must not keep a visit locked.
     idle_in_transaction_session_timeout: 30_000,
   });
-  // A lost connection fails its next query and leaves the pool. Unheard, its error would end the process.
+  // A lost connection fails its next query and leaves the pool. Without a listener, its error would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   return drizzle(pool, { casing: 'snake_case' });

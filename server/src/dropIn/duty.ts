@@ -26,7 +26,8 @@ export async function setDuty(
     if (duty.active === active) return;
     await lockQueue(tx, duty.specialty);
 
-    const isAlone = (await countOnDuty(tx, duty.specialty)) === (duty.active ? 1 : 0);
+    const othersOnDuty = (await countOnDuty(tx, duty.specialty)) - (duty.active ? 1 : 0);
+    const isAlone = othersOnDuty === 0;
     const strandsPatients = isAlone && !active && (await countWaiting(tx, duty.specialty)) > 0;
     if (strandsPatients && !refundWaiting) throw new Refusal('patients_waiting');
 

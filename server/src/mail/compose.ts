@@ -22,24 +22,24 @@ interface Occasion {
   now: Date;
 }
 
-function spell(texts: MailTexts, time: Date): string {
+function formatTime(texts: MailTexts, time: Date): string {
   return format(inClinicZone(time), texts.timePattern, { locale: texts.dateLocale });
 }
 
 function aboutCancellation(texts: MailTexts, { visit }: Occasion): string[] {
   const cancelled = visit.cancelCause === 'clinic' ? texts.cancelledByClinic : texts.cancelled;
-  const what = cancelled(spell(texts, visit.scheduledAt));
+  const what = cancelled(formatTime(texts, visit.scheduledAt));
   if (visit.status !== 'late_cancelled') return [what, texts.costsNothing];
   return [what, texts.feeApplies(visit.priceSek), ...(visit.agreementCode ? [texts.partnerPays] : [])];
 }
 
 function aboutComingVisit(texts: MailTexts, { type, visit, now }: Occasion): string[] {
-  const when = texts.startsAt(spell(texts, visit.scheduledAt));
+  const when = texts.startsAt(formatTime(texts, visit.scheduledAt));
   if (type === 'reminder') return [when, texts.missedIsCharged];
 
   const byCard = type === 'confirmation' ? texts.paid : texts.toPay;
   const deadline = freeCancellationEndsAt(visit.scheduledAt);
-  const cancelling = now < deadline ? texts.freeUntil(spell(texts, deadline)) : texts.freeHasPassed;
+  const cancelling = now < deadline ? texts.freeUntil(formatTime(texts, deadline)) : texts.freeHasPassed;
   return [
     when,
     visit.agreementCode ? texts.partnerPays : byCard(visit.priceSek),
@@ -47,17 +47,17 @@ function aboutComingVisit(texts: MailTexts, { type, visit, now }: Occasion): str
   ];
 }
 
-/** A cancellation has the same UID and organizer and a higher sequence, which is how calendars remove the event. */
+const ADD_EVENT = { method: ICalCalendarMethod.REQUEST, status: ICalEventStatus.CONFIRMED, sequence: 0 };
+/** Calendars remove the event that has the same UID and organizer, and a lower sequence. */
+const REMOVE_EVENT = { method: ICalCalendarMethod.CANCEL, status: ICalEventStatus.CANCELLED, sequence: 1 };
+
 function calendarFile(
   { clinic }: ServerSettings,
   { type, visit, patient }: Occasion,
   summary: string,
   url: string,
 ) {
-  const [method, status, sequence] =
-    type === 'cancellation'
-      ? [ICalCalendarMethod.CANCEL, ICalEventStatus.CANCELLED, 1]
-      : [ICalCalendarMethod.REQUEST, ICalEventStatus.CONFIRMED, 0];
+  const { method, status, sequence } = type === 'cancellation' ? REMOVE_EVENT : ADD_EVENT;
   const calendar = ical({ method, prodId: '//Hemstund//Hemstund//EN' });
   calendar.createEvent({
     id: visit.id,
@@ -79,13 +79,14 @@ export function composeMail(settings: ServerSettings, occasion: Occasion): Mail 
   const { name, address, phone } = settings.clinic;
   const texts = MAIL_TEXTS[patient.language];
   const url = new URL(`/app/visit/${visit.id}`, settings.webUrl);
-  const [about, steps] = type === 'cancellation' ? [aboutCancellation, []] : [aboutComingVisit, texts.steps];
+  const about =
+    type === 'cancellation' ? aboutCancellation(texts, occasion) : aboutComingVisit(texts, occasion);
 
   const letter: Letter = {
     language: patient.language,
     subject: texts.subject[type],
-    paragraphs: [texts.greeting(patient.givenName), ...about(texts, occasion)],
-    steps,
+    paragraphs: [texts.greeting(patient.givenName), ...about],
+    steps: type === 'cancellation' ? [] : texts.steps,
     link: { label: texts.openVisit, url: url.href },
     footer: [texts.emergency, [name, address, phone].join(' · ')],
   };

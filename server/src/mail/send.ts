@@ -54,7 +54,10 @@ export async function sendMail(context: Context, id: string): Promise<void> {
   if (!email) return;
 
   const mail = await currentMail(context, email, now);
-  if (!mail) return void (await db.delete(pendingEmails).where(isThisEmail));
+  if (!mail) {
+    await db.delete(pendingEmails).where(isThisEmail);
+    return;
+  }
 
   const { visitId, type, attempts } = email;
   let status: 'sent' | 'failed' = 'sent';

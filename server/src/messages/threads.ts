@@ -1,4 +1,4 @@
-import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, not, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, transaction, type Queries, type Transaction } from '../db/database';
 import { paging, toPage } from '../db/paging';
@@ -79,7 +79,8 @@ export async function markRead({ db }: Context, reader: UserRow, threadId: strin
       .where(and(inThread, eq(messages.id, lastSeenId)));
     if (!seen) throw new Refusal('not_found');
 
-    const fromOtherSide = (reader.role === 'patient' ? ne : eq)(messages.senderId, thread.patientId);
+    const fromPatient = eq(messages.senderId, thread.patientId);
+    const fromOtherSide = reader.role === 'patient' ? not(fromPatient) : fromPatient;
     const unread = await tx.$count(messages, and(inThread, fromOtherSide, gt(messages.sentAt, seen.sentAt)));
     if (unread >= thread[side.unread]) return;
 

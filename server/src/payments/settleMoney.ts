@@ -42,7 +42,7 @@ export function patientPays({ status, agreementCode }: VisitRow): boolean {
   return chargeReasonFor(status) !== null && !agreementCode;
 }
 
-/** Has the gateway asked about a payment as soon as the transaction commits, and told of any decision. */
+/** Stores any decision about a payment, and has it synced with the gateway as soon as the transaction commits. */
 export async function syncSoon(
   db: Queries,
   id: string,

@@ -6,7 +6,7 @@ import { z } from 'zod';
 // Each message continues a sentence that begins with the setting's name. None quotes the value, which may be secret.
 
 export const isLoopback = ({ hostname }: URL) => ['localhost', '127.0.0.1', '[::1]'].includes(hostname);
-const isPrivateLine = (url: URL) =>
+const isSecureOrLocal = (url: URL) =>
   url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url));
 
 export const text = z.string('is missing');
@@ -16,10 +16,10 @@ export const address = (isRight: (url: URL) => boolean, expected: string) =>
     .refine((value) => URL.canParse(value) && isRight(new URL(value)), `must be ${expected}`)
     .overwrite((value) => value.replace(/\/$/, ''));
 
-export const serviceAddress = address(isPrivateLine, 'an https:// address, unless it is on this host');
+export const serviceAddress = address(isSecureOrLocal, 'an https:// address, unless it is on this host');
 
 export const origin = address(
-  (url) => isPrivateLine(url) && url.href === `${url.origin}/`,
+  (url) => isSecureOrLocal(url) && url.href === `${url.origin}/`,
   'an https:// address without a path, such as https://care.example.se',
 ).transform((value) => new URL(value).origin);
 

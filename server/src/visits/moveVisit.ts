@@ -98,7 +98,10 @@ export async function updateVisit(
 }
 
 export function announceVisit(db: Queries, visit: VisitRow): Promise<void> {
-  return publish(db, [...peopleOf(visit), 'role:coordinator'], { type: 'visit.changed', visitId: visit.id });
+  return publish(db, [...participantTopics(visit), 'role:coordinator'], {
+    type: 'visit.changed',
+    visitId: visit.id,
+  });
 }
 
 async function saveVisit(tx: Transaction, { id }: VisitRow, changes: Partial<VisitRow>): Promise<VisitRow> {
@@ -125,7 +128,7 @@ async function applyConsequences(tx: Transaction, from: VisitStatus | null, visi
     if (kind === 'drop_in') await leaveQueue(tx, visit);
     if (isCancelled(status)) await queueCancellationMail(tx, visit, now);
     const cause = status === 'completed' ? 'completed' : 'cancelled';
-    await publish(tx, peopleOf(visit), { type: 'call.ended', visitId: id, cause });
+    await publish(tx, participantTopics(visit), { type: 'call.ended', visitId: id, cause });
   }
 
   await announceVisit(tx, visit);
@@ -137,6 +140,6 @@ function slotStatusFor(status: VisitStatus | null): SlotRow['status'] {
   return status === 'pending_payment' ? 'held' : 'booked';
 }
 
-export function peopleOf({ patientId, specialistId }: VisitRow): Topic[] {
+export function participantTopics({ patientId, specialistId }: VisitRow): Topic[] {
   return specialistId ? [`user:${patientId}`, `user:${specialistId}`] : [`user:${patientId}`];
 }

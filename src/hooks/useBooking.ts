@@ -1,6 +1,5 @@
 import {
   clinicDayOf,
-  MINUTE_MS,
   type ClinicDay,
   type FreeSlot,
   type RouteKey,
@@ -62,8 +61,3 @@ export const useAgreementCheck = () => useApiMutation('POST /agreements/check');
 export const useBookVisit = () => useVisitMutation('POST /visits', { stale: FREE_TIME_ROUTES });
 
 export const useCancelVisit = () => useVisitMutation('POST /visits/:id/cancel', { stale: FREE_TIME_ROUTES });
-
-/** An event tells of opening and closing, but not of a wait that changes. */
-export const useOpenDropIns = () => useApiQuery('GET /drop-in', {}, { refetchInterval: MINUTE_MS });
-
-export const useRequestDropIn = () => useVisitMutation('POST /drop-in/visits', { stale: ['GET /drop-in'] });

@@ -15,9 +15,10 @@ const PRESENCE_POLL_MS = 15 * SECOND_MS;
 export const usePresence = (id: string) =>
   useApiQuery('GET /visits/:id/presence', { params: { id } }, { refetchInterval: PRESENCE_POLL_MS });
 
-export const useQueuePlace = (id: string) => useApiQuery('GET /visits/:id/queue-place', { params: { id } });
 export const useReportReady = () => useVisitMutation('POST /visits/:id/ready');
 export const useRingPatient = () => useVisitMutation('POST /visits/:id/call');
+
+export const useCloseVisit = () => useVisitMutation('POST /visits/:id/close');
 
 /** Goes from anywhere straight into a visit's call, for a tap that says just that. */
 export function useEnterCall() {

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
-import { isInFront, onFrontChange } from '../services/foreground';
+import { useEffect } from 'react';
 import { useOutbox } from '../services/outbox/outbox';
 import { photoQuery } from '../services/queries/threads';
+import { itemsOf } from '../utils/itemsOf';
 import { useApiMutation, useApiQuery, usePagedQuery } from './useApi';
+import { useIsInFront } from './useIsInFront';
 import { useUser } from './useUser';
 
 export function useUnreadCount(): number {
@@ -21,7 +22,7 @@ export function useThreadList() {
   const unlisted = new Map(
     pending.map(({ thread, sentAt }) => [thread.id, { ...thread, lastMessageAt: sentAt }]),
   );
-  for (const { id } of query.data?.pages.flatMap((page) => page.items) ?? []) unlisted.delete(id);
+  for (const { id } of itemsOf(query.data)) unlisted.delete(id);
   return { query, unlisted: [...unlisted.values()].reverse() };
 }
 
@@ -39,7 +40,7 @@ export function useThread(id: string) {
     { enabled: !isNew },
   );
 
-  const sent = history.data?.pages.flatMap((page) => page.items).reverse() ?? [];
+  const sent = itemsOf(history.data).reverse();
   const unsent = pending.filter((message) => !sent.some((each) => each.id === message.id));
   useMarkRead(id, thread?.unread ? sent.at(-1)?.id : undefined);
 
@@ -57,7 +58,7 @@ export type ShownMessage = OpenThread['messages'][number];
 /** Only what a person can really see counts as read. */
 function useMarkRead(id: string, lastSeenId: string | undefined): void {
   const focused = useIsFocused();
-  const inFront = useSyncExternalStore(onFrontChange, isInFront);
+  const inFront = useIsInFront();
   const { mutate } = useApiMutation('POST /threads/:id/read', {
     stale: ['GET /threads', 'GET /threads/unread'],
   });

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { TabBar, tabIcon } from '../components/common';
+import { useAttendingOnDuty } from '../hooks/useDropIn';
 import { useProfileSync } from '../hooks/useProfile';
-import { useAttendingOnDuty } from '../hooks/useQueue';
 import { useUnreadCount } from '../hooks/useThreads';
 import { useUser } from '../hooks/useUser';
 import { BookForPatientScreen } from '../screens/coordinator/BookForPatientScreen';

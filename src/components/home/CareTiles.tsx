@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useOpenDropIns } from '../../hooks/useBooking';
+import { useOpenDropIns } from '../../hooks/useDropIn';
 import { useConnection } from '../../store/connection';
 import { size, space, type IconName, type Tone } from '../../theme';
 import { Badge, Card, CardRow, Icon, IconTile, Text } from '../common';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasUnsentNote } from '../../hooks/useCloseVisit';
+import { useIsOnDuty } from '../../hooks/useDropIn';
+import { hasUnsentNote } from '../../hooks/useNoteDraft';
 import { useUnsentCount } from '../../hooks/useOutbox';
-import { useIsOnDuty } from '../../hooks/useQueue';
 import { useUser } from '../../hooks/useUser';
 import { signOut } from '../../services/signIn';
 import { Button, ConfirmDialog } from '../common';

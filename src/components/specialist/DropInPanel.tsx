@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDuty, useQueue, useTakeNext } from '../../hooks/useDropIn';
 import { useEnterCall } from '../../hooks/useMeeting';
-import { useDuty, useQueue, useTakeNext } from '../../hooks/useQueue';
 import { Button, ErrorNotice } from '../common';
 import { DutyCard } from '../staff/DutyCard';
 import { QueueList } from '../staff/QueueList';

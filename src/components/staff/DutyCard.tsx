@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDuty, useSetDuty } from '../../hooks/useQueue';
+import { useDuty, useSetDuty } from '../../hooks/useDropIn';
 import { Button, Card, CardRow, ConfirmDialog, ErrorNotice, IconTile, QueryView } from '../common';
 
 /** Turns drop-in duty on and off. The server says when the last one to leave must be warned first. */

@@ -1,7 +1,7 @@
 import type { QueueEntry } from '@hemstund/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useQueue } from '../../hooks/useQueue';
+import { useQueue } from '../../hooks/useDropIn';
 import { formatTime, specialtyName } from '../../utils/format';
 import { Badge, Card, CardRow, EmptyState, Initials, QueryView } from '../common';
 

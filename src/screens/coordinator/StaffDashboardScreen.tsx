@@ -8,7 +8,7 @@ import { TaskList } from '../../components/coordinator/TaskList';
 import { ThreadList } from '../../components/messages/ThreadList';
 import { useTasks } from '../../hooks/useCoordinator';
 import { useDayChoice } from '../../hooks/useDayChoice';
-import { useQueue } from '../../hooks/useQueue';
+import { useQueue } from '../../hooks/useDropIn';
 import { useUnreadCount } from '../../hooks/useThreads';
 import type { TabProps } from '../../navigation/routes';
 import { size, space } from '../../theme';

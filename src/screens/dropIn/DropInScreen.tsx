@@ -6,7 +6,7 @@ import { OpenSpecialties } from '../../components/booking/OpenSpecialties';
 import { RequestFields } from '../../components/booking/RequestFields';
 import { useRequestForm, type VisitRequest } from '../../components/booking/useRequestForm';
 import { Button, EmergencyNotice, EmptyState, Notice, QueryView, Screen } from '../../components/common';
-import { useOpenDropIns, useRequestDropIn } from '../../hooks/useBooking';
+import { useOpenDropIns, useRequestDropIn } from '../../hooks/useDropIn';
 import type { StackProps } from '../../navigation/routes';
 import { moveOn } from '../booking/steps';
 

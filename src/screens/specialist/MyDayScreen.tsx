@@ -16,9 +16,9 @@ import { DeviceCheckDialog } from '../../components/specialist/DeviceCheckDialog
 import { DropInPanel } from '../../components/specialist/DropInPanel';
 import { WeekStrip } from '../../components/staff/WeekStrip';
 import { useDayChoice, type DayChoice } from '../../hooks/useDayChoice';
+import { useQueue } from '../../hooks/useDropIn';
 import { useMyDay } from '../../hooks/useMyDay';
 import { useNow } from '../../hooks/useNow';
-import { useQueue } from '../../hooks/useQueue';
 import { size, space, useColors } from '../../theme';
 import { formatLongDay } from '../../utils/format';
 

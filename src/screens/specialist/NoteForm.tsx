@@ -8,8 +8,8 @@ import { Button, Card, CheckboxRow, ErrorNotice, Screen } from '../../components
 import { FormField } from '../../components/common/FormField';
 import { PatientCard } from '../../components/specialist/PatientRecord';
 import { VisitStatusBadge } from '../../components/visits/VisitStatusBadge';
-import { useCloseVisit, useNoteDraft, type NoteDraft } from '../../hooks/useCloseVisit';
-import { useEnterCall } from '../../hooks/useMeeting';
+import { useCloseVisit, useEnterCall } from '../../hooks/useMeeting';
+import { useNoteDraft, type NoteDraft } from '../../hooks/useNoteDraft';
 
 const NOTE_LINES = 8;
 

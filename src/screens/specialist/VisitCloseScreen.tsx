@@ -5,7 +5,7 @@ import { BackToStart } from '../../components/call/BackToStart';
 import { ErrorState, LoadingState, Notice, Screen } from '../../components/common';
 import { PatientCard } from '../../components/specialist/PatientRecord';
 import { VisitStatusBadge } from '../../components/visits/VisitStatusBadge';
-import { useNoteDraft } from '../../hooks/useCloseVisit';
+import { useNoteDraft } from '../../hooks/useNoteDraft';
 import { useVisit } from '../../hooks/useVisit';
 import type { StackProps } from '../../navigation/routes';
 import { NoteForm } from './NoteForm';

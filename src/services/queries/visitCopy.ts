@@ -1,6 +1,7 @@
 import type { Page, VisitSummary } from '@hemstund/contract';
 import { InfiniteQueryObserver, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useSession } from '../../store/session';
+import { itemsOf } from '../../utils/itemsOf';
 import { stopAll } from '../../utils/stopAll';
 import { userStorage } from '../storage/userStorage';
 import { pagedQuery } from './options';
@@ -52,7 +53,7 @@ export function keepVisitCopy(client: QueryClient, userId: string): () => void {
 export function findListedVisit(client: QueryClient, visitId: string) {
   for (const when of LISTS) {
     const list = client.getQueryState(visitListQuery(when).queryKey);
-    const visit = list?.data?.pages.flatMap((page) => page.items).find(({ id }) => id === visitId);
+    const visit = itemsOf(list?.data).find(({ id }) => id === visitId);
     if (list && visit) return { visit, updatedAt: list.dataUpdatedAt };
   }
 }

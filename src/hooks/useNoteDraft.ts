@@ -2,7 +2,6 @@ import type { Wire } from '@hemstund/contract';
 import { useQuery } from '@tanstack/react-query';
 import { userStorage } from '../services/storage/userStorage';
 import { useUser } from './useUser';
-import { useVisitMutation } from './useVisit';
 
 export type NoteDraft = Wire<'POST /visits/:id/close', 'body'>;
 
@@ -19,8 +18,6 @@ export async function hasUnsentNote(userId: string): Promise<boolean> {
   const drafts = await Promise.all(keys.map((key) => readDraft(userId, key)));
   return drafts.some(({ note }) => note.trim() !== '');
 }
-
-export const useCloseVisit = () => useVisitMutation('POST /visits/:id/close');
 
 /** The note as far as it is written. It outlasts a reload and an expired session, and signing out wipes it. */
 export function useNoteDraft(visitId: string) {

@@ -1,9 +1,16 @@
-import { useSyncExternalStore } from 'react';
-import { isInFront, onFrontChange } from '../services/foreground';
+import { MINUTE_MS } from '@hemstund/contract';
 import { useApiMutation, useApiQuery } from './useApi';
 import { useAttending } from './useAttending';
+import { useIsInFront } from './useIsInFront';
 import { useUser } from './useUser';
 import { useVisitMutation } from './useVisit';
+
+/** An event tells of opening and closing, but not of a wait that changes. */
+export const useOpenDropIns = () => useApiQuery('GET /drop-in', {}, { refetchInterval: MINUTE_MS });
+
+export const useRequestDropIn = () => useVisitMutation('POST /drop-in/visits', { stale: ['GET /drop-in'] });
+
+export const useQueuePlace = (id: string) => useApiQuery('GET /visits/:id/queue-place', { params: { id } });
 
 export const useQueue = () => useApiQuery('GET /drop-in/queue');
 
@@ -22,6 +29,6 @@ export function useIsOnDuty(): boolean {
 
 /** Duty keeps the session alive on every screen, for as long as the app is in front. */
 export function useAttendingOnDuty(): void {
-  const inFront = useSyncExternalStore(onFrontChange, isInFront);
+  const inFront = useIsInFront();
   useAttending(useIsOnDuty() && inFront);
 }

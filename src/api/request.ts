@@ -16,8 +16,8 @@ export type Input<Key extends RouteKey> = {
 
 export type Reply<Key extends RouteKey> = Wire<Key, 'reply'>;
 
-/** The input may be left out for a route that has none. */
-export type InputThen<Key extends RouteKey, Rest extends unknown[] = []> =
+/** A function's arguments after the route key. The input may be left out for a route that has none. */
+export type InputArguments<Key extends RouteKey, Rest extends unknown[] = []> =
   object extends Input<Key> ? [input?: Input<Key>, ...Rest] : [input: Input<Key>, ...Rest];
 
 interface AnyInput {
@@ -29,7 +29,7 @@ interface AnyInput {
 }
 
 /** Calls one route of the API. Whatever goes wrong, it rejects with an `ApiError`. */
-export function request<Key extends RouteKey>(key: Key, ...input: InputThen<Key>): Promise<Reply<Key>>;
+export function request<Key extends RouteKey>(key: Key, ...input: InputArguments<Key>): Promise<Reply<Key>>;
 export function request<Key extends RouteKey>(key: Key, input: Input<Key>): Promise<Reply<Key>>;
 export function request(key: RouteKey, given: unknown = {}): Promise<unknown> {
   const input = given as AnyInput;

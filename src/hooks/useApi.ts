@@ -8,7 +8,7 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import type { ApiError } from '../api/errors';
-import { request, type Input, type InputThen, type Reply } from '../api/request';
+import { request, type Input, type InputArguments, type Reply } from '../api/request';
 import { markStale } from '../services/queries/client';
 import { pagedQuery, routeQuery, type PagedRoute } from '../services/queries/options';
 
@@ -24,7 +24,7 @@ export interface MutationOptions<Key extends RouteKey> extends Pick<
 
 export function useApiQuery<Key extends RouteKey>(
   key: Key,
-  ...[input, options]: InputThen<Key, [options?: QueryOptions<Key>]>
+  ...[input, options]: InputArguments<Key, [options?: QueryOptions<Key>]>
 ) {
   return useQuery<Reply<Key>>({ ...routeQuery(key, input), ...options });
 }

@@ -5,7 +5,7 @@ import { useVisitMutation } from './useVisit';
 
 export const useSchedule = (day: ClinicDay) => usePagedQuery('GET /schedule', { query: { day } });
 
-export const useRecordAbsence = () => useVisitMutation('POST /visits/:id/no-show');
+export const useRecordNoShow = () => useVisitMutation('POST /visits/:id/no-show');
 
 export const useFindPatient = () => useApiMutation('POST /patients/search');
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useMediaRoom, useRoomState } from './useMediaRoom';
 import type { DeviceResult } from '../services/mediaRoom/types';
+import { useMediaRoom, useRoomState } from './useMediaRoom';
 
 export const hasFailed = (result: DeviceResult) => result !== 'ok' && result !== 'checking';
 
@@ -8,25 +8,25 @@ export const hasFailed = (result: DeviceResult) => result !== 'ok' && result !==
 export function useDeviceSwitches() {
   const { t } = useTranslation();
   const room = useMediaRoom();
-  const silent = useRoomState(({ choices, microphone }) => choices.muted || hasFailed(microphone));
-  const dark = useRoomState(
+  const microphoneOff = useRoomState(({ choices, microphone }) => choices.muted || hasFailed(microphone));
+  const cameraOff = useRoomState(
     ({ choices, camera }) => choices.cameraOff || choices.soundOnly || hasFailed(camera),
   );
-  const heldOff = useRoomState(({ other, choices }) => other.soundOnly && !choices.soundOnly);
+  const otherChoseSoundOnly = useRoomState(({ other, choices }) => other.soundOnly && !choices.soundOnly);
 
   return {
     microphone: {
-      off: silent,
-      icon: silent ? 'mic-off' : 'mic',
-      label: t(silent ? 'call.controls.unmute' : 'call.controls.mute'),
-      onPress: () => room.choose({ muted: !silent }),
+      off: microphoneOff,
+      icon: microphoneOff ? 'mic-off' : 'mic',
+      label: t(microphoneOff ? 'call.controls.unmute' : 'call.controls.mute'),
+      onPress: () => room.choose({ muted: !microphoneOff }),
     },
     camera: {
-      off: dark,
-      disabled: heldOff,
-      icon: dark ? 'video-off' : 'video',
-      label: t(dark ? 'call.controls.cameraOn' : 'call.controls.cameraOff'),
-      onPress: () => room.choose({ cameraOff: !dark, soundOnly: false }),
+      off: cameraOff,
+      disabled: otherChoseSoundOnly,
+      icon: cameraOff ? 'video-off' : 'video',
+      label: t(cameraOff ? 'call.controls.cameraOn' : 'call.controls.cameraOff'),
+      onPress: () => room.choose({ cameraOff: !cameraOff, soundOnly: false }),
     },
   } as const;
 }

@@ -29,7 +29,7 @@ export function useEnterCall() {
   };
 }
 
-/** Holds a visit's room open and carries out a tap on `useEnterCall`. `joining` lasts until the room has. */
+/** Holds a visit's room open and carries out a tap on `useEnterCall`. `joining` lasts until it is joined. */
 export function useMeetingRoom(visitId: string) {
   const room = useOpenRoom(visitId);
   const intent = useCallIntents((intents) => intents[visitId]);

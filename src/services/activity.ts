@@ -12,7 +12,7 @@ const LAST_WORD_TIMEOUT_MS = 3 * SECOND_MS;
 let touchedAt = new Date(0);
 let reportedAtMs = 0;
 let hasUnreportedTouch = false;
-let attendants = 0;
+let attendingCount = 0;
 
 /**
  * Ends a session that has been idle too long. The server has the last word if it answers at once,
@@ -35,13 +35,15 @@ export async function noteTouch(): Promise<void> {
 
 /** Counts as activity, without any touch, until the returned function is called. */
 export function attend(): () => void {
-  attendants += 1;
-  return () => void (attendants -= 1);
+  attendingCount += 1;
+  return () => {
+    attendingCount -= 1;
+  };
 }
 
 function reportIfDue(): void {
   const now = serverNow();
-  const attending = attendants > 0;
+  const attending = attendingCount > 0;
   if (!useSession.getState().token || !(hasUnreportedTouch || attending)) return;
   if (Math.abs(now.getTime() - reportedAtMs) < REPORT_EVERY_MS) return;
 

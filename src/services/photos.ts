@@ -1,7 +1,7 @@
 import { PHOTO_LONGEST_SIDE_PX } from '@hemstund/contract';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
-import { discardCopy } from './discardCopy';
+import { deleteCachedFile } from './deleteCachedFile';
 
 const JPEG_QUALITY = 0.8;
 
@@ -15,22 +15,22 @@ interface ChosenPhotos {
 }
 
 /** Opens the system's picker, which needs no permission. One bad file does not cost the others. */
-export async function choosePhotos(room: number): Promise<ChosenPhotos> {
-  if (room === 0) return { photos: [], leftOut: 'tooMany' };
+export async function choosePhotos(maxCount: number): Promise<ChosenPhotos> {
+  if (maxCount === 0) return { photos: [], leftOut: 'tooMany' };
   const { assets } = await launchImageLibraryAsync({
-    allowsMultipleSelection: room > 1,
-    selectionLimit: room,
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
   });
   const chosen = assets ?? [];
   const converted = [];
   // One at a time: a decoded photo can take hundreds of megabytes.
-  for (const asset of chosen.slice(0, room)) converted.push(await toJpeg(asset).catch(() => undefined));
-  for (const { uri } of chosen) discardCopy(uri);
+  for (const asset of chosen.slice(0, maxCount)) converted.push(await toJpeg(asset).catch(() => undefined));
+  for (const { uri } of chosen) deleteCachedFile(uri);
   const photos = converted.filter((photo) => photo !== undefined);
 
   if (photos.length < converted.length) return { photos, leftOut: 'unreadable' };
   // A browser's file dialog knows no limit.
-  return { photos, leftOut: chosen.length > room ? 'tooMany' : undefined };
+  return { photos, leftOut: chosen.length > maxCount ? 'tooMany' : undefined };
 }
 
 async function toJpeg({ uri, width, height }: ImagePickerAsset) {
@@ -42,6 +42,6 @@ async function toJpeg({ uri, width, height }: ImagePickerAsset) {
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
   editor.release();
   image.release();
-  discardCopy(saved.uri);
+  deleteCachedFile(saved.uri);
   return saved.base64;
 }

@@ -19,13 +19,18 @@ export const attemptHeaders = ({ key }: Attempt) => ({ 'x-sign-in-key': key });
 
 /** A reply can arrive after its attempt was given up. */
 const isCurrent = ({ key }: Attempt) => useSignIn.getState().attempt?.key === key;
-const endAttempt = (failure: SignInFailure | null) => useSignIn.setState({ attempt: null, failure });
+function endAttempt(failure: SignInFailure | null): void {
+  useSignIn.setState({ attempt: null, failure });
+}
+
+function randomKey(): string {
+  const bytes = getRandomValues(new Uint8Array(KEY_BYTES));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
 
 export function startSignIn(method: SignInMethod): void {
   if (useSignIn.getState().attempt) return;
-  const key = Array.from(getRandomValues(new Uint8Array(KEY_BYTES)), (byte) =>
-    byte.toString(16).padStart(2, '0'),
-  ).join('');
+  const key = randomKey();
   useSession.setState({ endCause: null });
   useSignIn.setState({
     attempt: { key, method, startedAtMs: Date.now(), step: 'open_app', order: null },
@@ -77,13 +82,13 @@ async function advance(): Promise<void> {
 }
 
 async function placeOrder(attempt: Attempt): Promise<void> {
-  if (Date.now() - attempt.startedAtMs >= SIGN_IN_TIMEOUT_MS) return void endAttempt('timed_out');
+  if (Date.now() - attempt.startedAtMs >= SIGN_IN_TIMEOUT_MS) return endAttempt('timed_out');
   const reply = await request('POST /auth/eid/start', {
     headers: attemptHeaders(attempt),
     body: { method: attempt.method, language: currentLanguage(), ...thisDevice() },
   });
   if (!isCurrent(attempt)) return;
-  if (reply.status === 'failed') return void endAttempt(reply.failure);
+  if (reply.status === 'failed') return endAttempt(reply.failure);
 
   const { launchUrl, qrData, expiresAt } = reply;
   // Saved before the e-ID app comes to the front.

@@ -28,7 +28,7 @@ const pace = () => (hurriers.size > 0 ? HURRIED : CALM);
 const emit = (event: SocketEvent) => [...listeners].forEach((listener) => listener(event));
 const write = (message: ClientMessage) => wire?.send(JSON.stringify(message));
 
-function next(step: () => void, afterMs: number): void {
+function schedule(step: () => void, afterMs: number): void {
   clearTimeout(timer);
   timer = setTimeout(step, afterMs);
   awaitingAnswer = step === retry;
@@ -39,7 +39,7 @@ function connect(): void {
   wire.onopen = () => token && write({ type: 'hello', token });
   wire.onmessage = ({ data }) => receive(JSON.parse(String(data)) as ServerEvent);
   wire.onclose = retry;
-  next(retry, pace().welcomeWithinMs);
+  schedule(retry, pace().welcomeWithinMs);
 }
 
 function receive(event: ServerEvent): void {
@@ -49,14 +49,14 @@ function receive(event: ServerEvent): void {
     failures = 0;
     reportReachable(true);
   }
-  next(() => ping(pace().pongWithinMs), pace().pingEveryMs);
+  schedule(() => ping(pace().pongWithinMs), pace().pingEveryMs);
   emit(event);
 }
 
 /** A dead network leaves a socket looking open, so only an answer proves it. */
 function ping(withinMs: number): void {
   write({ type: 'ping' });
-  next(retry, withinMs);
+  schedule(retry, withinMs);
 }
 
 function disconnect(): void {
@@ -71,7 +71,7 @@ function disconnect(): void {
 
 function retry(): void {
   if (failures === 0) void checkConnection();
-  next(connect, backoffMs(failures++, pace().retryMaxMs));
+  schedule(connect, backoffMs(failures++, pace().retryMaxMs));
   disconnect();
 }
 
@@ -90,7 +90,7 @@ function resume(): void {
 
 function subscribe(listener: (event: SocketEvent) => void): () => void {
   listeners.add(listener);
-  return () => void listeners.delete(listener);
+  return () => listeners.delete(listener);
 }
 
 /** The app's one WebSocket. */
@@ -129,6 +129,6 @@ export const socket = {
     const hurrier = Symbol();
     hurriers.add(hurrier);
     check();
-    return () => void hurriers.delete(hurrier);
+    return () => hurriers.delete(hurrier);
   },
 };

@@ -1,13 +1,13 @@
 import { canMarkNoShow, GRACE_MINUTES, type Instant, type VisitSummary } from '@hemstund/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecordAbsence } from '../../hooks/useCoordinator';
+import { useRecordNoShow } from '../../hooks/useCoordinator';
 import { formatPrice } from '../../utils/format';
 import { Button, ConfirmDialog } from '../common';
 
 export function NoShowButton({ visit, now }: { visit: VisitSummary; now: Instant }) {
   const { t } = useTranslation();
-  const mark = useRecordAbsence();
+  const mark = useRecordNoShow();
   const [asking, setAsking] = useState(false);
   const hasJoined = visit.status === 'ready' && !visit.missedCallAt;
   const whyNot = hasJoined

@@ -13,7 +13,7 @@ const PHOTO_TIMEOUT_MS = 120 * SECOND_MS;
 const PAUSE_AFTER_FAILURE_MS = 3 * SECOND_MS;
 
 /** These say nothing against the message itself, so it keeps its place and is sent again. */
-const PASSING_TROUBLES: ApiError['code'][] = [
+const TEMPORARY_FAILURES: ApiError['code'][] = [
   'unreachable',
   'server_fault',
   'not_ready',
@@ -49,9 +49,9 @@ export function startOutbox(client: QueryClient, userId: string): () => void {
 async function deliver(client: QueryClient, userId: string, message: PendingMessage): Promise<void> {
   try {
     await showAsSent(client, await post(message), message.photos);
-    await changeOutbox(userId, (pending) => without(message, pending));
+    await changeOutbox(userId, (pending) => pendingAfter(message, pending));
   } catch (error) {
-    if (!(error instanceof ApiError) || PASSING_TROUBLES.includes(error.code)) throw error;
+    if (!(error instanceof ApiError) || TEMPORARY_FAILURES.includes(error.code)) throw error;
     await amendMessage(userId, message.id, { refusal: error.code });
   }
 }
@@ -75,7 +75,8 @@ async function showAsSent(client: QueryClient, { threadId, attachmentUrls }: Mes
   ]);
 }
 
-function without(sent: PendingMessage, pending: PendingMessage[]): PendingMessage[] {
+/** The sent message goes, and its thread is no longer new for those that wait behind it. */
+function pendingAfter(sent: PendingMessage, pending: PendingMessage[]): PendingMessage[] {
   const thread = { ...sent.thread, isNew: false };
   return pending
     .filter((each) => each.id !== sent.id)

@@ -1,4 +1,4 @@
 import { File } from 'expo-file-system';
 
 /** Choosing and converting a photo each leave a copy in the app's cache, which signing out would not wipe. */
-export const discardCopy = (uri: string) => new File(uri).delete();
+export const deleteCachedFile = (uri: string) => new File(uri).delete();

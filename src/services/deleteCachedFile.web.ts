@@ -1,0 +1,1 @@
+export const deleteCachedFile = (uri: string) => URL.revokeObjectURL(uri);

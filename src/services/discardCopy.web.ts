@@ -1,1 +1,0 @@
-export const discardCopy = (uri: string) => URL.revokeObjectURL(uri);

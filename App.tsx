@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/app/CrashBoundary';
 import { Look } from './src/components/app/Look';
+import { SecureOnly } from './src/components/app/SecureOnly';
 import { TouchRoot } from './src/components/app/TouchRoot';
-import { SnackbarHost } from './src/components/common';
 import { ServicesContext, type Services } from './src/hooks/useServices';
 import { useStartUp } from './src/hooks/useStartUp';
 import { Root } from './src/navigation/Root';
@@ -24,9 +24,10 @@ export function App({ services }: { services: Services }) {
           <TouchRoot onTouch={noteTouch}>
             <Look>
               <CrashBoundary onCrash={services.reportCrash}>
-                <Root />
+                <SecureOnly>
+                  <Root />
+                </SecureOnly>
               </CrashBoundary>
-              <SnackbarHost />
             </Look>
           </TouchRoot>
         </SafeAreaProvider>

@@ -1,5 +1,5 @@
 /** What a badge, a notice or an icon tile means. */
-export type Tone = 'primary' | 'forward' | 'good' | 'warning' | 'error' | 'neutral';
+export type Tone = 'primary' | 'forward' | 'info' | 'good' | 'warning' | 'error' | 'neutral';
 export type Scheme = 'light' | 'dark';
 
 const INDIGO = {
@@ -93,7 +93,9 @@ const IN_BOTH_SCHEMES = {
 function mixPalette(scheme: Scheme, primaryHue: typeof INDIGO, forwardHue: typeof INDIGO) {
   const primary = primaryHue[scheme];
   const forward = forwardHue[scheme];
-  const tones: Record<Tone, { ink: string; tint: string }> = { primary, forward, ...SIGNALS[scheme] };
+  // Indigo for everyone, since in the staff's coral a plain fact would pass for an error.
+  const info = INDIGO[scheme];
+  const tones: Record<Tone, { ink: string; tint: string }> = { primary, forward, info, ...SIGNALS[scheme] };
   return {
     ...GROUNDS[scheme],
     ...IN_BOTH_SCHEMES,

@@ -18,6 +18,7 @@ export const size = {
   dayTileWidth: 60,
   dayTileHeight: 64,
   tabBar: 64,
+  rootHeader: 98,
   callControl: 52,
   hangUp: 64,
   halo: 136,

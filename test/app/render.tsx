@@ -4,7 +4,7 @@ import { notifyManager, QueryClientProvider, timeoutManager } from '@tanstack/re
 import { act, renderAsync } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Look } from '../../src/components/app/Look';
-import { SnackbarHost } from '../../src/components/common';
+import { SnackbarHost } from '../../src/components/common/SnackbarHost';
 import { MediaRoomContext } from '../../src/hooks/useMediaRoom';
 import { UserContext } from '../../src/hooks/useUser';
 import { i18n } from '../../src/i18n';
@@ -68,9 +68,8 @@ export async function goOffline(server) {
 }
 
 const Stack = createNativeStackNavigator();
-const Elsewhere = () => null;
 
-/** Draws one screen with `params`. Every other route is blank, and `route()` tells where the person is now. */
+/** Draws one screen with `params`. Other routes show only the snackbar, and `route()` tells which is open. */
 export async function renderScreen(
   Screen,
   { params = undefined, room = createScriptedRoom(), ...phone } = {},
@@ -90,7 +89,7 @@ export async function renderScreen(
               <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Tested" component={Screen} initialParams={params} />
                 {Object.keys(signedInLinking.config.screens).map((name) => (
-                  <Stack.Screen key={name} name={name} component={Elsewhere} />
+                  <Stack.Screen key={name} name={name} component={SnackbarHost} />
                 ))}
               </Stack.Navigator>
             </NavigationContainer>
@@ -103,7 +102,6 @@ export async function renderScreen(
   await renderAsync(
     <Look>
       <Surroundings />
-      <SnackbarHost />
     </Look>,
   );
   return { server, room, route: () => navigation.getCurrentRoute() };

@@ -21,7 +21,8 @@ test('a patient chooses specialist and time, and pays after five taps @acceptanc
   }
   await expect(shown(page, 'Free cancellation until Wed 3 Feb at 10:00')).toBeVisible();
   await expect(shown(page, 'exemption card (frikort) is not accepted')).toBeVisible();
-  await reasonField(page).fill(REASON);
+  await expect(reasonField(page)).toBeFocused();
+  await page.keyboard.insertText(REASON);
   await expectAccessible(page);
   const paymentPage = await openPaymentPage(page);
   await button(paymentPage, 'Pay 350 SEK').click();
@@ -52,7 +53,7 @@ test('First available reaches the payment page in three presses, by keyboard and
   await pressByKeyboard(button(page, 'Book a visit'));
   await pressByKeyboard(button(page, 'First available, Dermatology: Today at 15:00 (09:00 your time)'));
   await expect(shown(page, 'Omar Holm')).toBeVisible();
-  await expect(shown(page, 'free cancellation has passed')).toBeVisible();
+  await expect(shown(page, 'No free cancellation')).toBeVisible();
   await typeByKeyboard(reasonField(page), REASON);
   await tabTo(button(page, 'Confirm and pay 350 SEK'));
   const [paymentPage] = await Promise.all([page.waitForEvent('popup'), page.keyboard.press('Space')]);
@@ -100,7 +101,11 @@ test('an agreement code bills the partner, with no card step @acceptance-12', as
   await reachLastStep(clinic, page);
   await radio(page, 'Agreement').click();
 
+  await page.getByLabel('Agreement code').fill('wrong');
+  await button(page, 'Confirm').click();
+  await expect(shown(page, "That agreement code isn't valid")).toBeVisible();
   await page.getByLabel('Agreement code').fill('guess');
+  await expect(shown(page, "That agreement code isn't valid")).toBeHidden();
   await button(page, 'Check the code').click();
   await expect(shown(page, "That agreement code isn't valid")).toBeVisible();
   await expect(button(page, 'Pay by card instead')).toBeVisible();

@@ -24,9 +24,9 @@ test('ten minutes without paying free the slot, as does giving it up @acceptance
   await button(page, 'Book again').click();
   await expect(reasonField(page)).toHaveValue(REASON);
   await (await openPaymentPage(page)).close();
-  await button(page, 'Give up this visit').click();
-  await button(page, 'Yes, give it up').click();
-  await expect(shown(page, 'given up before it was paid')).toBeVisible();
+  await button(page, 'Cancel this booking').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect(shown(page, 'cancelled before it was paid')).toBeVisible();
   expect(await standing(clinic)).toEqual({ visits: ['cancelled', 'cancelled'], slots: ['free'], keptSek: 0 });
 });
 

@@ -107,3 +107,11 @@ test('terms, privacy and contact can be read before signing in, by keyboard', as
   await page.goto('/app/sign-in');
   await expect(button(page, 'Sign in with e-ID')).toBeVisible();
 });
+
+test('an address that is not secure says so before anyone signs in', async ({ page }) => {
+  // Loopback counts as secure, so take away what a browser withholds elsewhere.
+  await page.addInitScript('delete Crypto.prototype.randomUUID; delete Navigator.prototype.mediaDevices');
+  await page.goto('/');
+  await expect(page.getByText("This address isn't secure")).toBeVisible();
+  await expect(button(page, 'Sign in with e-ID')).toBeHidden();
+});

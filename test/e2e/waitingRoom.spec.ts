@@ -26,7 +26,7 @@ test('Take next brings the first patient into the call, and the second moves up 
   await expect(shown(second, 'About 30 minutes')).toBeVisible();
   await expect(shown(second, 'call 112')).toBeVisible();
   await expect(first.getByRole('img', { name: 'Your camera' })).toBeVisible();
-  await radio(page, 'Drop-in queue (2)').click();
+  await radio(page, 'Drop-in queue 2').click();
   await Promise.all([expectAccessible(second), expectAccessible(page)]);
 
   await button(page, 'Take next').click();

@@ -11,7 +11,7 @@ import { errorText } from '../../utils/errorText';
 import { formatClinicTime, formatTime } from '../../utils/format';
 import { Card, EmptyState, IconButton, QueryView, Text } from '../common';
 
-const TONES = { free: 'good', held: 'warning', booked: 'primary', passed: 'neutral' } satisfies Record<
+const TONES = { free: 'good', held: 'warning', booked: 'info', passed: 'neutral' } satisfies Record<
   string,
   Tone
 >;

@@ -2,7 +2,6 @@ import { REASON_MAX_CHARACTERS, VISIT_PRICE_SEK } from '@hemstund/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
 import { formatPrice } from '../../utils/format';
 import { Card, EmergencyNotice, SegmentedControl, Text } from '../common';
 import { FormField } from '../common/FormField';
@@ -10,7 +9,7 @@ import { AgreementField } from './AgreementField';
 import type { RequestForm } from './useRequestForm';
 
 /** Why the patient comes, what it costs and who pays. */
-export function RequestFields({ form }: { form: RequestForm }) {
+export function RequestFields({ form, autoFocus }: { form: RequestForm; autoFocus?: boolean }) {
   const { t } = useTranslation();
   const { field: payer } = useController({ control: form.control, name: 'payer' });
   const payers = (['card', 'agreement'] as const).map((value) => ({
@@ -22,6 +21,7 @@ export function RequestFields({ form }: { form: RequestForm }) {
     <>
       <FormField
         multiline
+        autoFocus={autoFocus}
         control={form.control}
         name="reason"
         label={t('visits.reason')}
@@ -30,12 +30,9 @@ export function RequestFields({ form }: { form: RequestForm }) {
         maxCharacters={REASON_MAX_CHARACTERS}
       />
       <Card>
-        <View>
-          <View style={styles.price}>
-            <Text variant="strong">{t('booking.price')}</Text>
-            <Text variant="heading">{formatPrice(VISIT_PRICE_SEK)}</Text>
-          </View>
-          <Text variant="secondary">{t('booking.privateCare')}</Text>
+        <View style={styles.price}>
+          <Text variant="strong">{t('booking.price')}</Text>
+          <Text variant="heading">{formatPrice(VISIT_PRICE_SEK)}</Text>
         </View>
         <SegmentedControl
           label={t('booking.payer.label')}
@@ -58,6 +55,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingBottom: space.xs,
   },
 });

@@ -1,10 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CallTheme, FRAME_TEXT_SCALE, size, space } from '../../theme';
-import { Text, useAnnouncement } from '../common';
+import { Halo, Text, useAnnouncement } from '../common';
 import { initialsOf } from '../common/Initials';
 import { CallBackdrop } from './CallBackdrop';
-import { Halo } from './Halo';
 
 interface Props extends PropsWithChildren {
   name: string;

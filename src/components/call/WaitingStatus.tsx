@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { Heading, Text, useAnnouncement } from '../common';
-import { Halo } from './Halo';
+import { Halo, Heading, Text, useAnnouncement } from '../common';
 
 interface Props {
   /** The specialist's initials, or the place in the queue. */

@@ -12,11 +12,13 @@ interface Props {
   days: ClinicDay[];
   value: ClinicDay;
   onChange: (day: ClinicDay) => void;
+  /** The days share the width, so that a whole week is in sight. */
+  fitted?: boolean;
   /** Stands after the last day. */
   children?: ReactNode;
 }
 
-export function DayStrip({ days, value, onChange, children }: Props) {
+export function DayStrip({ days, value, onChange, fitted, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
@@ -25,7 +27,7 @@ export function DayStrip({ days, value, onChange, children }: Props) {
 
   return (
     <View role="radiogroup" aria-label={t('common.day')} style={styles.bleed}>
-      <ScrollView ref={strip} horizontal contentContainerStyle={styles.strip}>
+      <ScrollView ref={strip} horizontal contentContainerStyle={cx(styles, 'strip', { fitted })}>
         {days.map((day) => {
           const chosen = day === value;
           const { weekday, dayOfMonth } = formatDayParts(day);
@@ -37,7 +39,7 @@ export function DayStrip({ days, value, onChange, children }: Props) {
               aria-label={formatLongDay(day)}
               onPress={() => onChange(day)}
               onLayout={chosen ? bringIntoView : undefined}
-              style={cx(styles, ['tile', 'day'], { chosen })}
+              style={cx(styles, ['tile', fitted ? 'fittedDay' : 'day'], { chosen })}
             >
               <Text variant="secondary" style={chosen && styles.chosenText}>
                 {weekday}
@@ -59,5 +61,7 @@ const useStyles = themedStyles((colors) => ({
   bleed: { marginHorizontal: -space.lg },
   strip: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   day: { minWidth: size.dayTileWidth, minHeight: size.dayTileHeight, paddingHorizontal: space.sm },
+  fitted: { flexGrow: 1, gap: space.xs },
+  fittedDay: { flexGrow: 1, minWidth: size.touch, minHeight: size.dayTileHeight },
   ...choiceStyles(colors),
 }));

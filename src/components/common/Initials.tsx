@@ -14,7 +14,7 @@ export function Initials({ name, hero }: { name: string; hero?: boolean }) {
   const styles = useStyles();
   return (
     <View style={cx(styles, 'circle', { hero })} aria-hidden>
-      <Text variant={hero ? 'title' : 'strong'} tone="primary" allowFontScaling={false}>
+      <Text variant={hero ? 'title' : 'strong'} allowFontScaling={false} style={styles.letters}>
         {initialsOf(name)}
       </Text>
     </View>
@@ -28,7 +28,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.tones.primary.tint,
+    backgroundColor: colors.tones.info.ink,
   },
+  letters: { color: colors.card },
   hero: { width: size.tileHero, height: size.tileHero },
 }));

@@ -1,23 +1,23 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FRAME_TEXT_SCALE, radius, space, useColors, type IconName, type Tone } from '../../theme';
+import { FRAME_TEXT_SCALE, radius, space, useColors, type IconName } from '../../theme';
 import { errorText } from '../../utils/errorText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-const KINDS = {
-  info: { tone: 'primary', icon: 'info' },
-  good: { tone: 'good', icon: 'check-circle' },
-  warning: { tone: 'warning', icon: 'alert-triangle' },
-  error: { tone: 'error', icon: 'alert-circle' },
-} satisfies Record<string, { tone: Tone; icon: IconName }>;
+const ICONS = {
+  info: 'info',
+  good: 'check-circle',
+  warning: 'alert-triangle',
+  error: 'alert-circle',
+} as const;
 
 interface Props extends PropsWithChildren {
   text: string;
   title?: string;
-  kind?: keyof typeof KINDS;
+  kind?: keyof typeof ICONS;
   icon?: IconName;
   /** For a text that always stands there, and so is no news to announce. */
   quiet?: boolean;
@@ -25,25 +25,16 @@ interface Props extends PropsWithChildren {
   pinned?: boolean;
 }
 
-export function Notice({
-  text,
-  title,
-  kind = 'info',
-  icon = KINDS[kind].icon,
-  quiet,
-  pinned,
-  children,
-}: Props) {
-  const { tone } = KINDS[kind];
+export function Notice({ text, title, kind = 'info', icon = ICONS[kind], quiet, pinned, children }: Props) {
   const { tones } = useColors();
   const live = { role: kind === 'error' ? 'alert' : 'status', 'aria-live': 'polite' } as const;
-  const words = { tone, maxFontSizeMultiplier: pinned ? FRAME_TEXT_SCALE : undefined };
+  const words = { tone: kind, maxFontSizeMultiplier: pinned ? FRAME_TEXT_SCALE : undefined };
   useAnnouncement(quiet ? null : [title, text].filter(Boolean).join('. '));
 
   return (
-    <View style={[styles.notice, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.notice, { backgroundColor: tones[kind].tint }]}>
       <View style={styles.row} {...(!quiet && live)}>
-        <Icon name={icon} tone={tone} />
+        <Icon name={icon} tone={kind} />
         <View style={styles.words}>
           {title ? (
             <Text variant="label" {...words}>

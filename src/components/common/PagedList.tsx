@@ -35,7 +35,11 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <QueryView query={query}>{() => empty}</QueryView>
+        </View>
+      }
       ListFooterComponent={
         <>
           {query.isFetchingNextPage && <LoadingState />}
@@ -49,5 +53,6 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
 const styles = StyleSheet.create({
   content: { padding: space.lg },
   header: { gap: space.lg, paddingBottom: space.lg },
+  empty: { paddingTop: space.xxl },
   gap: { height: space.md },
 });

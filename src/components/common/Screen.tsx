@@ -5,6 +5,7 @@ import { cx, size, space, themedStyles } from '../../theme';
 import { EdgeFade } from './EdgeFade';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { SnackbarHost } from './SnackbarHost';
 
 interface Props extends HeaderProps, PropsWithChildren {
   /** Turn off for a body that scrolls by itself, such as a list. It then gets no padding either. */
@@ -45,12 +46,11 @@ export function Screen({ scroll = true, wide, footer, updatedAt, children, ...he
             {children}
           </View>
         )}
-        {footer ? (
-          <View style={column}>
-            <EdgeFade />
-            <View style={styles.footer}>{footer}</View>
-          </View>
-        ) : null}
+        <View style={column}>
+          {footer ? <EdgeFade /> : null}
+          <SnackbarHost />
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
       </KeyboardAvoidingView>
     </View>
   );

@@ -116,7 +116,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.headerGlow,
   },
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm, paddingVertical: space.md },
-  root: { paddingLeft: space.xl, paddingTop: space.lg, paddingBottom: space.xl },
+  root: { minHeight: size.rootHeader, paddingLeft: space.xl, paddingTop: space.lg, paddingBottom: space.xl },
   side: {
     minWidth: size.touch,
     minHeight: size.touch,

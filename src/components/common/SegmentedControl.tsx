@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { cx, radius, size, space, themedStyles } from '../../theme';
+import { CountBadge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
   /** Names the choice for screen readers. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; count?: number | string }[];
   value: Value;
   onChange: (value: NoInfer<Value>) => void;
 }
@@ -22,12 +23,14 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
             key={option.value}
             role="radio"
             aria-checked={chosen}
+            aria-label={option.count ? `${option.label} ${option.count}` : option.label}
             onPress={() => onChange(option.value)}
             style={cx(styles, 'segment', { chosen, half: options.length === 2 })}
           >
             <Text variant="label" centered style={chosen && styles.chosenText}>
               {option.label}
             </Text>
+            {option.count ? <CountBadge count={option.count} /> : null}
           </Touchable>
         );
       })}
@@ -49,8 +52,11 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     maxWidth: '100%',
     minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    gap: space.xs,
+    paddingHorizontal: space.xs,
     borderRadius: radius.pill,
   },
   half: { minWidth: '48%' },

@@ -1,31 +1,27 @@
-import { StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { hideSnackbar, useSnackbar } from '../../store/snackbar';
-import { radius, size, space } from '../../theme';
+import { radius, space } from '../../theme';
 import { useAnnouncement } from './useAnnouncement';
 
-const SHOWN_MS = 4000;
-
-/** Draws what `showSnackbar` says, clear of the tab bar and of a screen's pinned action. */
+/** Draws what `showSnackbar` says on the screen in front, floating just above its own place. */
 export function SnackbarHost() {
-  const text = useSnackbar((snackbar) => snackbar.text);
+  const focused = useIsFocused();
+  const text = useSnackbar((snackbar) => (focused ? snackbar.text : null));
   useAnnouncement(text);
   if (!text) return null;
   return (
-    <Snackbar
-      key={text}
-      visible
-      duration={SHOWN_MS}
-      onDismiss={hideSnackbar}
-      wrapperStyle={styles.place}
-      style={styles.bar}
-    >
-      {text}
-    </Snackbar>
+    <View>
+      <Snackbar key={text} visible onDismiss={hideSnackbar} wrapperStyle={styles.place} style={styles.bar}>
+        {text}
+      </Snackbar>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: size.tabBar + space.lg, maxWidth: size.column, alignSelf: 'center' },
+  // Paper pads for the safe area, which the screen has already done.
+  place: { paddingBottom: 0, paddingHorizontal: space.sm },
   bar: { borderRadius: radius.tile },
 });

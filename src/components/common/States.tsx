@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { space, useColors, type IconName, type Tone } from '../../theme';
+import { size, space, useColors, type IconName, type Tone } from '../../theme';
 import { errorText } from '../../utils/errorText';
 import { Button } from './Button';
+import { Halo } from './Halo';
 import { IconTile } from './Icon';
 import { Heading, Text } from './Text';
 
@@ -24,11 +25,15 @@ interface EmptyProps extends PropsWithChildren {
   text?: string;
 }
 
-/** Says why there is nothing to show. Its children are the way forward. */
+/** Says why there is nothing to show, or how something ended. Its children are the way forward. */
 export function EmptyState({ icon, tone, title, text, children }: EmptyProps) {
   return (
     <View style={styles.state}>
-      <IconTile icon={icon} tone={tone} hero />
+      {tone === 'good' ? (
+        <Halo icon={icon} tone={tone} breathing={false} />
+      ) : (
+        <IconTile icon={icon} tone={tone} hero />
+      )}
       <View style={styles.words}>
         <Heading centered>{title}</Heading>
         {text ? (
@@ -69,8 +74,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.lg,
-    paddingVertical: space.md,
+    gap: space.md,
+    paddingVertical: space.sm,
   },
-  words: { gap: space.xs, maxWidth: '100%' },
+  words: { gap: space.xs, width: '100%', maxWidth: size.dialog, paddingHorizontal: space.sm },
 });

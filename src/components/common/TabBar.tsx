@@ -102,5 +102,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
   },
   focused: { backgroundColor: colors.tones.primary.tint },
-  badge: { position: 'absolute', top: space.xxs, left: '54%' },
+  badge: { position: 'absolute', top: space.xxs, left: '50%', marginLeft: space.sm },
 }));

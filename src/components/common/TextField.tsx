@@ -3,7 +3,7 @@ import { useId, type Ref } from 'react';
 import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { noteTouch } from '../../services/activity';
-import { cx, radius, size, space, themedStyles, typeScale } from '../../theme';
+import { cx, radius, size, space, themedStyles, typeScale, useColors } from '../../theme';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -20,6 +20,7 @@ export interface TextFieldProps extends InputProps {
 
 export function TextField({ label, hint, error, maxCharacters, ...input }: TextFieldProps) {
   const styles = useStyles();
+  const { tones } = useColors();
   const helpId = useId();
   const help = error ?? hint;
   const length = countCharacters(input.value ?? '');
@@ -35,6 +36,7 @@ export function TextField({ label, hint, error, maxCharacters, ...input }: TextF
         // A phone's keyboard is outside the app, so typing would otherwise not count as activity.
         onChange={noteTouch}
         mode="outlined"
+        activeOutlineColor={tones.info.ink}
         error={Boolean(error)}
         aria-label={label}
         aria-invalid={Boolean(error)}

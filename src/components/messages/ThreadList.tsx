@@ -60,6 +60,7 @@ function ThreadCard({ thread, now, onOpen }: Props & { thread: ListedThread; now
         title={from ?? subject}
         subtitle={from ? `${subject}\n${when}` : when}
         trailing={<ThreadBadge {...thread} />}
+        chevron
       />
     </Card>
   );

@@ -38,7 +38,7 @@ export function WeekStrip({ day, today, setDay }: DayChoice) {
         />
         <IconButton icon="chevron-right" label={t('coordinator.week.next')} onPress={() => moveWeeks(1)} />
       </View>
-      <DayStrip days={weekOf(day)} value={day} onChange={setDay} />
+      <DayStrip fitted days={weekOf(day)} value={day} onChange={setDay} />
     </View>
   );
 }

@@ -15,9 +15,10 @@ export function CancellationNotice({ start }: { start: string }) {
       quiet
       kind="good"
       icon="rotate-ccw"
-      text={t('visits.terms.free', { deadline: formatDayAndTime(deadline) })}
+      title={t('visits.terms.freeTitle', { deadline: formatDayAndTime(deadline) })}
+      text={t('visits.terms.free')}
     />
   ) : (
-    <Notice quiet kind="warning" text={t('visits.terms.late')} />
+    <Notice quiet kind="warning" title={t('visits.terms.lateTitle')} text={t('visits.terms.late')} />
   );
 }

@@ -6,7 +6,7 @@ import { chargeText, isOwed } from './visitWords';
 
 const TONES: Record<VisitStatus, Tone> = {
   pending_payment: 'warning',
-  scheduled: 'primary',
+  scheduled: 'info',
   ready: 'good',
   in_call: 'good',
   completed: 'good',

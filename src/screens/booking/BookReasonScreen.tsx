@@ -51,7 +51,7 @@ function LastStep({ offer, navigation }: StackProps<'BookReason'> & { offer: Off
     >
       <OfferCard offer={offer} />
       <CancellationNotice start={offer.start} />
-      <RequestFields form={form} />
+      <RequestFields form={form} autoFocus={!form.getValues('reason')} />
     </Screen>
   );
 }

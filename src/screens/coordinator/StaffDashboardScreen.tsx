@@ -63,10 +63,11 @@ function useSectionOptions() {
     queue: useQueue().data?.length,
     tasks: tasks.hasNextPage ? `${loadedTasks}+` : loadedTasks,
   };
-  return SECTIONS.map((value) => {
-    const name = t(`coordinator.sections.${value}`);
-    return { value, label: counts[value] ? `${name} ${counts[value]}` : name };
-  });
+  return SECTIONS.map((value) => ({
+    value,
+    label: t(`coordinator.sections.${value}`),
+    count: counts[value],
+  }));
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Card, EmergencyNotice, OfflineBanner } from '../../components/common';
+import { EdgeFade } from '../../components/common/EdgeFade';
 import { AboutLinks } from '../../components/signIn/AboutLinks';
 import { FactRow } from '../../components/signIn/Fact';
 import { SignInOutcome } from '../../components/signIn/SignInOutcome';
@@ -41,6 +42,9 @@ export function WelcomeScreen({ navigation }: SignedOutProps<'Welcome'>) {
         </View>
         <AboutLinks />
       </ScrollView>
+      <View>
+        <EdgeFade />
+      </View>
       <ScrollView
         style={styles.footer}
         contentContainerStyle={[styles.column, styles.actions]}

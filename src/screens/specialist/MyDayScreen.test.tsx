@@ -72,7 +72,7 @@ test('an open call comes first, and holds back every other', async () => {
     'Bo',
   ]);
 
-  await press('Drop-in queue (1)', 'radio');
+  await press('Drop-in queue 1', 'radio');
   expect(await button('Take next')).toBeDisabled();
 });
 
@@ -88,7 +88,7 @@ test('Take next says when a colleague was quicker, and otherwise leads into the 
     ...QUEUE,
     'POST /drop-in/take-next': refusal('queue_empty'),
   });
-  await press('Drop-in queue (1)', 'radio');
+  await press('Drop-in queue 1', 'radio');
   await press('Take next');
   await screen.findByText(/Nobody is waiting right now/);
 
@@ -99,7 +99,7 @@ test('Take next says when a colleague was quicker, and otherwise leads into the 
 
 test('Take next takes nobody while the microphone is denied', async () => {
   const { server } = await renderDay([], QUEUE, { microphone: 'denied' });
-  await press('Drop-in queue (1)', 'radio');
+  await press('Drop-in queue 1', 'radio');
   await press('Take next');
 
   await button('Check again');

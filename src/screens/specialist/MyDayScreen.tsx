@@ -54,10 +54,7 @@ export function MyDayScreen() {
             label={t('specialist.day.title')}
             options={[
               { value: 'visits', label: t('specialist.day.visits') },
-              {
-                value: 'queue',
-                label: t(waiting ? 'specialist.queue.titleWithCount' : 'specialist.queue.title', { waiting }),
-              },
+              { value: 'queue', label: t('specialist.queue.title'), count: waiting },
             ]}
             value={part}
             onChange={setPart}

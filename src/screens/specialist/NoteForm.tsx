@@ -11,7 +11,7 @@ import { VisitStatusBadge } from '../../components/visits/VisitStatusBadge';
 import { useCloseVisit, useEnterCall } from '../../hooks/useMeeting';
 import { useNoteDraft, type NoteDraft } from '../../hooks/useNoteDraft';
 
-const NOTE_LINES = 8;
+const NOTE_LINES = 6;
 
 export function NoteForm({ visit, begun }: { visit: VisitSummary; begun: NoteDraft }) {
   const { t } = useTranslation();

@@ -9,5 +9,9 @@ export const app = {
     Book: 'Book',
     Profile: 'Profile',
   },
+  notSecure: {
+    title: "This address isn't secure",
+    text: 'Open Hemstund at an address that starts with https://, or use the app on your phone.',
+  },
   crash: { title: 'Something went wrong', text: 'Your visits and messages are safe.' },
 };

@@ -53,7 +53,7 @@ export const booking = {
     agreement: 'Agreement',
   },
   price: 'Price',
-  privateCare: 'This is private care: the high-cost exemption card (frikort) is not accepted.',
+  noExemption: 'The exemption card (frikort) is not accepted.',
   agreement: {
     code: 'Agreement code',
     hint: 'From your insurer or employer.',
@@ -74,10 +74,10 @@ export const booking = {
     anotherCard: 'Try another card',
     declined: 'The card was declined, and nothing was charged.',
     notOpened: "The payment page didn't open. Try again, and allow pop-ups if your browser asks.",
-    giveUp: 'Give up this visit',
-    giveUpTitle: 'Give up this visit?',
+    giveUp: 'Cancel this booking',
+    giveUpTitle: 'Cancel this booking?',
     giveUpText: 'We stop holding it for you, and you pay nothing.',
-    giveUpConfirm: 'Yes, give it up',
+    giveUpConfirm: 'Yes, cancel it',
     ended: "The visit wasn't booked",
     nothingCharged: 'Nothing was charged.',
     again: 'Book again',
@@ -86,8 +86,7 @@ export const booking = {
     title: 'Confirmation',
     booked: 'Your visit is booked',
     mail: 'A confirmation is on its way to {{email}}.',
-    onTheDay:
-      "When it's time, find a calm, well-lit place and tap “Go to meeting”. It opens {{minutes}} minutes before the start.",
+    onTheDay: '“Go to meeting” opens {{minutes}} minutes before. Find a calm, well-lit place.',
   },
   dropIn: {
     closed: 'Drop-in is closed',

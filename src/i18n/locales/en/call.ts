@@ -8,7 +8,7 @@ export const call = {
     mustTap: "Your specialist can't call until you tap here.",
     started: 'Your visit has started',
     missed: 'You missed a call from {{name}}',
-    tapNow: 'Tap "I\'m ready" now. Otherwise the visit may count as missed, and the fee applies.',
+    tapNow: "Tap “I'm ready” now. Otherwise the visit may count as missed, and the fee applies.",
     opensToday: 'Opens at {{time}}, {{minutes}} minutes before the start.',
     opensLater: 'Opens {{time}}, {{minutes}} minutes before the start.',
   },
@@ -88,7 +88,7 @@ export const call = {
     open: 'Open settings',
     title: "Allow it in your browser's site settings",
     find: 'Select the icon to the left of the web address.',
-    choose: 'Open "Site settings" or "Permissions". In Safari it is "Website Settings".',
+    choose: 'Open “Site settings” or “Permissions”. In Safari it is “Website Settings”.',
     allow: 'Allow the camera and the microphone, then come back here.',
   },
   incoming: {

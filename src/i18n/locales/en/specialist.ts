@@ -13,7 +13,7 @@ export const specialist = {
   },
   prepare: 'Prepare',
   callPatient: 'Call patient',
-  awaitsReady: 'You can call once the patient has tapped "I\'m ready".',
+  awaitsReady: "You can call once the patient has tapped “I'm ready”.",
   reason: 'Reason',
   noReason: 'No reason was given.',
   personalNumber: 'Personal ID number',
@@ -21,7 +21,6 @@ export const specialist = {
   queue: {
     title: 'Drop-in queue',
     takeNext: 'Take next',
-    titleWithCount: 'Drop-in queue ({{waiting}})',
   },
   close: {
     action: 'Close visit',

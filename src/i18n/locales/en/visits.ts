@@ -55,7 +55,7 @@ export const visits = {
   },
   cancelCause: {
     hold_expired: "The payment wasn't made within 10 minutes, so the visit was cancelled.",
-    hold_released: 'The visit was given up before it was paid.',
+    hold_released: 'The booking was cancelled before it was paid.',
     patient: 'The visit was cancelled at your request.',
     clinic: "The clinic had to cancel this visit. We're sorry.",
     not_called: "The specialist didn't call in time. We're sorry.",
@@ -73,8 +73,10 @@ export const visits = {
   finishPayment: 'Finish payment',
   payNow: 'Pay now',
   terms: {
-    free: 'Free cancellation until {{deadline}}. With 24 hours or less to go, or if you miss the visit, the fee applies.',
-    late: 'The visit is within 24 hours, so free cancellation has passed. The fee applies even if you cancel or miss it.',
+    freeTitle: 'Free cancellation until {{deadline}}',
+    free: 'With 24 hours or less to go, or for a missed visit, the fee applies.',
+    lateTitle: 'No free cancellation',
+    late: 'The visit is within 24 hours, so the fee applies even if it is cancelled or missed.',
     keptWaiting: "The specialist hasn't called in time, so you can cancel at no cost.",
   },
   cancel: {

@@ -11,5 +11,9 @@ export const app: typeof english = {
     Book: 'Boka',
     Profile: 'Profil',
   },
+  notSecure: {
+    title: 'Adressen är inte säker',
+    text: 'Öppna Hemstund på en adress som börjar med https:// eller använd appen i mobilen.',
+  },
   crash: { title: 'Något gick fel', text: 'Dina besök och meddelanden finns kvar.' },
 };

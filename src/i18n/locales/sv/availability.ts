@@ -7,7 +7,7 @@ export const availability: typeof english = {
     on: { title: 'Du har drop-in-pass', text: 'Det avslutas om du loggas ut.', action: 'Avsluta passet' },
     off: {
       title: 'Du har inget drop-in-pass',
-      text: 'Starta ett för att ta emot kön.',
+      text: 'Starta ett för att ta emot patienter.',
       action: 'Starta pass',
     },
     warning: {
@@ -26,7 +26,7 @@ export const availability: typeof english = {
     action: 'Lägg till tider',
     from: 'Från',
     to: 'Till',
-    hint: 'Svensk tid, som 9 eller 13:20. Lämna ”Till” tomt för en enda tid.',
+    hint: 'Svensk tid, t.ex. 9 eller 13:20. Lämna ”Till” tomt för en enda tid.',
     added_one: '{{count}} tid lades till.',
     added_other: '{{count}} tider lades till.',
     skipped_one: '{{count}} hoppades över: den hade passerat eller krockade med en annan.',

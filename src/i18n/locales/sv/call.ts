@@ -15,8 +15,8 @@ export const call: typeof english = {
     opensLater: 'Öppnar {{time}}, {{minutes}} minuter före start.',
   },
   waiting: {
-    title: 'Väntar på att din specialist ringer',
-    keepOpen: 'Ha appen öppen. Samtalet startar här av sig självt.',
+    title: 'Väntar på specialistens samtal',
+    keepOpen: 'Ha appen öppen. Samtalet startar automatiskt här.',
     busy: '{{name}} har en annan patient och ringer dig så snart det går.',
     told: '{{name}} ser att du är redo.',
     lateTitle: 'Vi beklagar att du får vänta',
@@ -25,7 +25,7 @@ export const call: typeof english = {
     cancelFree: 'Avboka utan kostnad',
   },
   stillOpen: {
-    title: 'Ditt samtal med {{name}} är fortfarande öppet',
+    title: 'Ditt samtal med {{name}} pågår fortfarande',
     text: 'Gå tillbaka när du är redo.',
   },
   check: {
@@ -121,7 +121,7 @@ export const call: typeof english = {
     reconnecting: 'Återansluter',
     reconnectingText: 'Stanna kvar. Samtalet fortsätter så snart anslutningen är tillbaka.',
     lost: 'Anslutningen bröts',
-    lostText: 'Kontrollera ditt internet. Besöket pågår fortfarande.',
+    lostText: 'Kontrollera din uppkoppling. Besöket pågår fortfarande.',
     reconnect: 'Anslut igen',
   },
   soundOnly: {

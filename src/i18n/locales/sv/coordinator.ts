@@ -70,8 +70,8 @@ export const coordinator: typeof english = {
     noShowConfirm: 'Ja, markera',
     noShowDone: 'Besöket är markerat som uteblivet.',
     cancelForPatient: 'Avboka åt patienten',
-    cancelForClinic: 'Avboka för klinikens räkning',
+    cancelForClinic: 'Avboka åt mottagningen',
     cancelHint:
-      '24-timmarsregeln gäller när patienten vill avboka. Klinikens egen avbokning är alltid kostnadsfri.',
+      '24-timmarsregeln gäller när patienten vill avboka. När mottagningen avbokar är det alltid kostnadsfritt.',
   },
 };

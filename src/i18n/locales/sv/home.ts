@@ -1,7 +1,7 @@
 import type { home as english } from '../en/home';
 
 export const home: typeof english = {
-  greeting: 'Hej, {{name}}',
+  greeting: 'Hej {{name}}',
   nextVisit: 'Ditt nästa besök',
   whenYourTurnComes: 'Så snart det är din tur',
   countdown: {

@@ -23,7 +23,6 @@ export const specialist: typeof english = {
   queue: {
     title: 'Drop-in-kö',
     takeNext: 'Ta nästa',
-    titleWithCount: 'Drop-in-kö ({{waiting}})',
   },
   close: {
     action: 'Avsluta besöket',

@@ -47,7 +47,7 @@ export const visits: typeof english = {
   },
   charge: {
     none: 'Ingen kostnad',
-    partner: 'Faktureras {{partner}}',
+    partner: 'Faktureras till {{partner}}',
     paid: '{{price}}, betalt med kort',
     unpaid: '{{price}}, inte betalt än',
   },
@@ -59,14 +59,14 @@ export const visits: typeof english = {
     hold_expired: 'Betalningen gjordes inte inom 10 minuter, så besöket avbokades.',
     hold_released: 'Bokningen avbröts innan den var betald.',
     patient: 'Besöket avbokades på din begäran.',
-    clinic: 'Kliniken behövde tyvärr avboka besöket.',
+    clinic: 'Mottagningen var tyvärr tvungen att avboka besöket.',
     not_called: 'Specialisten ringde inte i tid. Vi beklagar det.',
     drop_in_closed: 'Drop-in stängde tyvärr innan det blev din tur.',
   },
   reason: 'Anledning till besöket',
   note: 'Specialistens anteckning',
   recordOffline:
-    'Din anledning och specialistens anteckning sparas inte på enheten. De visas när du är online.',
+    'Besöksorsaken och specialistens anteckning sparas inte på enheten. De visas när du är online.',
   goToMeeting: 'Gå till mötet',
   returnToCall: 'Tillbaka till samtalet',
   goToWaitingRoom: 'Gå till väntrummet',
@@ -75,8 +75,10 @@ export const visits: typeof english = {
   finishPayment: 'Slutför betalningen',
   payNow: 'Betala nu',
   terms: {
-    free: 'Fri avbokning fram till {{deadline}}. Med 24 timmar eller mindre kvar, eller om du uteblir, tas avgiften ut.',
-    late: 'Besöket är inom 24 timmar, så den fria avbokningen har gått ut. Avgiften tas ut även om du avbokar eller uteblir.',
+    freeTitle: 'Fri avbokning till {{deadline}}',
+    free: 'Avgiften tas ut vid avbokning de sista 24 timmarna och vid uteblivet besök.',
+    lateTitle: 'Ingen fri avbokning',
+    late: 'Besöket börjar inom 24 timmar, så avgiften tas ut även vid avbokning eller uteblivet besök.',
     keptWaiting: 'Specialisten har inte ringt i tid, så du kan avboka utan kostnad.',
   },
   cancel: {

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
-import { radius, size, themedStyles } from '../../theme';
-import { Text } from '../common';
+import { radius, size, themedStyles, useColors, type IconName, type Tone } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 const BREATH_MS = 1600;
 const RING_SCALES = [
@@ -28,9 +29,18 @@ function useBreath(breathing: boolean) {
   return breath;
 }
 
-/** Initials or a number in soft rings, which breathe while someone waits to show that the app is at work. */
-export function Halo({ text, breathing = true }: { text: string; breathing?: boolean }) {
+interface Props {
+  text?: string;
+  icon?: IconName;
+  tone?: Tone;
+  breathing?: boolean;
+}
+
+/** A short text or an icon in soft rings, which breathe while someone waits to show that the app is at work. */
+export function Halo({ text, icon, tone = 'info', breathing = true }: Props) {
   const styles = useStyles();
+  const colors = useColors();
+  const fill = { backgroundColor: colors.tones[tone].ink };
   const breath = useBreath(breathing);
   return (
     <View style={styles.halo} aria-hidden>
@@ -39,14 +49,19 @@ export function Halo({ text, breathing = true }: { text: string; breathing?: boo
           key={index}
           style={[
             styles.ring,
+            fill,
             { transform: [{ scale: breath.interpolate({ inputRange: [0, 1], outputRange }) }] },
           ]}
         />
       ))}
-      <View style={styles.disc}>
-        <Text variant="title" allowFontScaling={false} style={styles.text}>
-          {text}
-        </Text>
+      <View style={[styles.disc, fill]}>
+        {icon ? (
+          <Icon name={icon} color={colors.card} size={size.iconHero} />
+        ) : (
+          <Text variant="title" allowFontScaling={false} style={styles.text}>
+            {text}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -64,7 +79,6 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     inset: 0,
     borderRadius: radius.round,
-    backgroundColor: colors.primary,
     opacity: 0.1,
   },
   disc: {
@@ -73,7 +87,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: colors.primary,
   },
-  text: { color: colors.onPrimary },
+  text: { color: colors.card },
 }));

@@ -11,7 +11,9 @@ async function withDatabase(work: (db: Database, now: Date) => Promise<string>):
     throw new OperatorError("Set DATABASE_URL to the clinic's database, in the environment or in .env.");
   const db = openDatabase(url);
   try {
-    await migrateDatabase(db);
+    await migrateDatabase(db).catch((error: unknown) => {
+      throw new OperatorError(`The database that DATABASE_URL names could not be opened. ${String(error)}`);
+    });
     console.log(await work(db, new Date()));
   } finally {
     await db.$client.end();

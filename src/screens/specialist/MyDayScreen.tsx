@@ -1,6 +1,6 @@
 import { isFinished, SECOND_MS, type DayVisit } from '@hemstund/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -21,6 +21,8 @@ import { useMyDay } from '../../hooks/useMyDay';
 import { useNow } from '../../hooks/useNow';
 import { size, space, useColors } from '../../theme';
 import { formatLongDay } from '../../utils/format';
+
+const CARDS_IN_SIGHT = 5;
 
 export function MyDayScreen() {
   const { t } = useTranslation();
@@ -68,7 +70,6 @@ export function MyDayScreen() {
 
 function DayVisits({ choice, busy }: { choice: DayChoice; busy: boolean }) {
   const { t } = useTranslation();
-  const now = useNow(10 * SECOND_MS);
   const day = useMyDay(choice.day);
   const empty = (
     <EmptyState icon="coffee" title={t('specialist.day.emptyTitle')} text={t('specialist.day.emptyText')} />
@@ -78,14 +79,19 @@ function DayVisits({ choice, busy }: { choice: DayChoice; busy: boolean }) {
     <>
       <WeekStrip {...choice} />
       <QueryView query={day} empty={empty}>
-        {(visits) =>
-          inWorkingOrder(visits).map((visit) => (
-            <DayVisitCard key={visit.id} visit={visit} now={now} busy={busy} />
-          ))
-        }
+        {(visits) => <VisitCards key={choice.day} visits={visits} busy={busy} />}
       </QueryView>
     </>
   );
+}
+
+/** The cards in sight are drawn first, and the rest of a long day just after. */
+function VisitCards({ visits, busy }: { visits: DayVisit[]; busy: boolean }) {
+  const now = useNow(10 * SECOND_MS);
+  const drawn = useDeferredValue(Infinity, CARDS_IN_SIGHT);
+  return inWorkingOrder(visits)
+    .slice(0, drawn)
+    .map((visit) => <DayVisitCard key={visit.id} visit={visit} now={now} busy={busy} />);
 }
 
 /** An open call first and what is over last, so that the next patient is in sight all day. */

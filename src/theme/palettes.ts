@@ -83,7 +83,7 @@ const IN_BOTH_SCHEMES = {
   danger: '#C62828',
   onDanger: '#FFFFFF',
   scrim: 'rgba(10, 11, 18, 0.66)',
-  overVideo: 'rgba(18, 19, 28, 0.8)',
+  overVideo: 'rgba(18, 19, 28, 0.94)',
   controlOverVideo: 'rgba(255, 255, 255, 0.16)',
   // A scanner needs dark on light, whatever the scheme.
   qrInk: '#000000',

@@ -1,13 +1,15 @@
+import type { Page } from '@hemstund/contract';
 import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
+import { itemsOf } from '../../utils/itemsOf';
 import { ErrorState, LoadingState, QueryView } from './States';
 import { useHasNoSize } from './useHasNoSize';
 
 interface Props<Item> {
-  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
   header?: ReactElement;
@@ -25,7 +27,7 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
 
   return (
     <FlashList
-      data={query.data?.pages.flatMap((page) => page.items) ?? []}
+      data={itemsOf(query.data)}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={fetchMore}

@@ -1,5 +1,6 @@
 import { JOIN_OPENS_MINUTES, type VisitSummary } from '@hemstund/contract';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, EmptyState, Notice, QueryView, Screen, useAnnouncement } from '../../components/common';
 import { CancellationNotice } from '../../components/visits/CancellationNotice';
 import { VisitFacts } from '../../components/visits/VisitFacts';
@@ -37,7 +38,9 @@ function Booked({ visit }: { visit: VisitSummary }) {
 
   return (
     <>
-      <EmptyState icon="check" tone="good" title={title} text={t('booking.confirmation.mail', { email })} />
+      <View>
+        <EmptyState icon="check" tone="good" title={title} text={t('booking.confirmation.mail', { email })} />
+      </View>
       <VisitFacts visit={visit} />
       {visit.scheduledAt && <CancellationNotice start={visit.scheduledAt} />}
       <Notice quiet icon="sun" text={t('booking.confirmation.onTheDay', { minutes: JOIN_OPENS_MINUTES })} />

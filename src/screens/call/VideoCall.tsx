@@ -29,12 +29,18 @@ export function VideoCall({ visit }: { visit: VisitSummary }) {
   const low = height / fontScale < size.lowScreen;
   // Filling a wide screen with an upright picture would cut off the face.
   const fit = sideways ? 'contain' : 'cover';
-  const picture = stream && (
-    <VideoView stream={stream} whose="other" label={t('call.video.other', { name })} fit={fit} />
-  );
   // On a low screen the initials and the self-view give way to the news of a drop.
   const crowded = low && (phase === 'reconnecting' || phase === 'lost');
   const portrait = (!stream || phase !== 'live') && !crowded;
+  const picture = stream && (
+    <>
+      {/* The first frame can be seconds behind the sound, and covers this when it comes. */}
+      <View style={styles.behind}>
+        {phase === 'live' && <Halo text={initialsOf(name)} breathing={false} />}
+      </View>
+      <VideoView stream={stream} whose="other" label={t('call.video.other', { name })} fit={fit} />
+    </>
+  );
 
   return (
     <CallTheme>
@@ -65,6 +71,7 @@ export function VideoCall({ visit }: { visit: VisitSummary }) {
 }
 
 const styles = StyleSheet.create({
+  behind: { position: 'absolute', inset: 0, justifyContent: 'center' },
   overlay: { flexGrow: 1, gap: space.sm },
   top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: space.sm },
   corner: { alignItems: 'flex-end', gap: space.sm },

@@ -13,6 +13,7 @@ import { useUnreadCount } from '../../hooks/useThreads';
 import type { TabProps } from '../../navigation/routes';
 import { size, space } from '../../theme';
 import { formatLongDay } from '../../utils/format';
+import { itemsOf } from '../../utils/itemsOf';
 
 const SECTIONS = ['visits', 'inbox', 'queue', 'tasks'] as const;
 type Section = (typeof SECTIONS)[number];
@@ -57,7 +58,7 @@ export function StaffDashboardScreen({ navigation }: TabProps<'Dashboard'>) {
 function useSectionOptions() {
   const { t } = useTranslation();
   const tasks = useTasks();
-  const loadedTasks = tasks.data?.pages.flatMap((page) => page.items).length;
+  const loadedTasks = itemsOf(tasks.data).length;
   const counts: Partial<Record<Section, number | string>> = {
     inbox: useUnreadCount(),
     queue: useQueue().data?.length,

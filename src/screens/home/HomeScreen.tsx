@@ -7,6 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { useUser } from '../../hooks/useUser';
 import { useVisitList } from '../../hooks/useVisit';
 import { formatLongDay } from '../../utils/format';
+import { itemsOf } from '../../utils/itemsOf';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -23,9 +24,7 @@ export function HomeScreen() {
       updatedAt={upcoming.dataUpdatedAt}
       refreshing={upcoming.isRefetching}
     >
-      <QueryView query={upcoming}>
-        {({ pages }) => <NextVisits visits={pages.flatMap((page) => page.items)} />}
-      </QueryView>
+      <QueryView query={upcoming}>{(data) => <NextVisits visits={itemsOf(data)} />}</QueryView>
       <CareTiles />
     </Screen>
   );

@@ -35,7 +35,6 @@ export const visits = {
   facts: {
     date: 'Date',
     kind: 'Type',
-    specialist: 'Specialist',
     refund: 'Refund',
   },
   chargeFor: {

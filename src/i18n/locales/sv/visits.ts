@@ -37,7 +37,6 @@ export const visits: typeof english = {
   facts: {
     date: 'Datum',
     kind: 'Typ',
-    specialist: 'Specialist',
     refund: 'Återbetalning',
   },
   chargeFor: {

@@ -6,8 +6,6 @@ import { distrustStopwatch, learnServerTime, serverNow } from '../store/serverCl
 import { beginSession, useSession } from '../store/session';
 import { request } from './request';
 
-beforeEach(() => jest.useFakeTimers());
-
 test('a request carries the token, and its params stay inside their part of the address', async () => {
   const server = await preparePhone({ replies: { 'GET /threads/:id/messages': onePage() } });
   await request('GET /threads/:id/messages', { params: { id: 'a/b?c' }, query: { cursor: '1+2&3' } });

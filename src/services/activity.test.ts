@@ -15,7 +15,6 @@ function sleep(ms) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   server = await preparePhone({ replies: { 'GET /me': refusal('session_expired') } });
   stop = watchActivity();
   await pass(0);

@@ -15,7 +15,6 @@ let server;
 let stop;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   server = await preparePhone({ role: null, replies: { [START]: EID.started, [RESULT]: EID.pending } });
   Linking.openURL.mockReset();
   stop = watchSignIn();

@@ -20,7 +20,6 @@ function cut() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   server = await preparePhone();
   heard = [];
   stop = stopAll(

@@ -21,3 +21,6 @@ jest.mock('react-native-webrtc', () => ({ RTCView: jest.requireActual('react-nat
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Time passes only while a test waits for something, so no timer can redraw the screen between two of its steps.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));

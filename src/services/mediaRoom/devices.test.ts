@@ -1,6 +1,7 @@
 import { Camera } from 'expo-camera';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { mediaDevices } from 'react-native-webrtc';
+import { pass } from '../../../test/app/time';
 import { Devices } from './devices';
 
 jest.mock('react-native-webrtc', () => ({ mediaDevices: { getUserMedia: jest.fn() } }));
@@ -15,7 +16,6 @@ jest.mock('expo-camera', () => ({
 
 /** What is switched on: the microphone, or a camera by its facing. */
 let inUse;
-const settled = () => new Promise((resolve) => setTimeout(resolve));
 
 function openStream({ video }) {
   const name = video?.facingMode ?? 'microphone';
@@ -27,7 +27,7 @@ function openStream({ video }) {
 async function openDevices({ muted = false } = {}) {
   const devices = new Devices(() => {});
   devices.want(muted, 'user');
-  await settled();
+  await pass();
   return devices;
 }
 
@@ -44,7 +44,7 @@ test('a denied camera costs no sound, and opens without a new question once it i
   expect([devices.microphone.result, devices.camera.result]).toEqual(['ok', 'denied']);
 
   devices.check('look');
-  await settled();
+  await pass();
   expect(inUse).toEqual(['microphone', 'user']);
   expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
 });
@@ -68,7 +68,7 @@ test.each([
 test('quick flips leave only the last camera open, and turning it off closes it', async () => {
   const devices = await openDevices();
   for (const facing of ['environment', 'user', 'environment']) devices.want(false, facing);
-  await settled();
+  await pass();
   expect(inUse).toEqual(['microphone', 'environment']);
 
   devices.want(false, null);
@@ -85,7 +85,7 @@ test('a camera that opens after the person has left is closed', async () => {
   devices.release();
   finishOpening();
   devices.check('ask');
-  await settled();
+  await pass();
   expect(inUse).toEqual([]);
 });
 
@@ -93,7 +93,7 @@ test('the microphone that replaces an unplugged one is still muted', async () =>
   const devices = await openDevices({ muted: true });
   const headset = devices.track('microphone');
   headset.unplug();
-  await settled();
+  await pass();
   expect(devices.track('microphone')).not.toBe(headset);
   expect(devices.track('microphone').enabled).toBe(false);
 });

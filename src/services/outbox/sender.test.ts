@@ -27,11 +27,9 @@ function signIn(user) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'performance'] });
   server = await preparePhone({ replies: { [SEND]: ACCEPTED, 'GET /threads/:id/messages': onePage() } });
   await signIn(USERS.patient);
 });
-afterEach(() => jest.useRealTimers());
 
 test('messages written offline leave on reconnect, one at a time and in order', async () => {
   const answers = [];
